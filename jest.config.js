@@ -1,0 +1,28 @@
+// These ship as ES modules or with JSX, so Babel has to read them.
+const transformIgnorePatterns = [
+    'node_modules/(?!(react-native[^/]*|@react-native[^/]*|@react-navigation|@maplibre|react-redux|@reduxjs|immer|pbf)/)'
+];
+
+const project = (name, options) => ({
+    displayName: name,
+    testMatch: [`<rootDir>/__tests__/${name}/**/*.test.js`],
+    modulePathIgnorePatterns: ['<rootDir>/.cache/'],
+    transformIgnorePatterns,
+    ...options
+});
+
+module.exports = {
+    testTimeout: 60000,
+    projects: [
+        project('unit', {
+            preset: '@react-native/jest-preset',
+            setupFiles: ['<rootDir>/__tests__/support/unitSetup.js'],
+            moduleNameMapper: {'\\.ttf$': '<rootDir>/__tests__/support/fontStub.js'}
+        }),
+        project('session', {globalSetup: '<rootDir>/__tests__/support/compileJava.js'}),
+        project('android'),
+        project('browser', {
+            globalSetup: '<rootDir>/__tests__/support/buildPreview.js'
+        })
+    ]
+};

@@ -1,0 +1,10 @@
+export const PRESET_SPEEDS_KMH = {walking: 5, running: 10, cycling: 18, driving: 50};
+export const SPEED_RANGE_KMH = {min: 0.5, max: 200};
+export const INTERVAL_RANGE_MS = {min: 500, max: 5000};
+
+export const isWithin = (value, {min, max}) =>
+    Number.isFinite(value) && value >= min && value <= max;
+
+/** Any angle as 0 to 359.9, to one decimal. */
+export const normalizeBearing = degrees =>
+    (((Math.round((degrees % 360) * 10) % 3600) + 3600) % 3600) / 10;
