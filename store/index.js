@@ -1,5 +1,5 @@
-import {configureStore} from '@reduxjs/toolkit';
-import {rootReducer} from '../reducers';
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {createAppStore} from './createAppStore';
 
 // Lives at module level so that it outlasts the Activity, as a session does.
-export const store = configureStore({reducer: rootReducer});
+export const {store, persistor, retryStorage} = createAppStore(createAsyncStorage('mock-location'));
