@@ -1,0 +1,85 @@
+import {createContext, useCallback, useContext, useState} from 'react';
+import {Keyboard, ScrollView, StyleSheet, View} from 'react-native';
+import {Modal, Portal} from 'react-native-paper';
+import Button from './Button';
+import Text from './Text';
+import {colors, radius, space} from './theme';
+
+const ConfirmContext = createContext(null);
+
+/** Gives `confirm({title, message, action, cancel, destructive})`, which resolves to true or false. */
+export const useConfirm = () => useContext(ConfirmContext);
+
+const Question = ({title, message, action, cancel = 'Cancel', destructive, answer}) => (
+    <Portal>
+        <Modal
+            visible
+            overlayAccessibilityLabel="Dismiss"
+            onDismiss={() => answer(false)}
+            contentContainerStyle={styles.card}>
+            <ScrollView
+                role="alertdialog"
+                aria-label={title}
+                contentContainerStyle={styles.content}>
+                <Text role="heading" size="heading">
+                    {title}
+                </Text>
+                {Boolean(message) && <Text color="muted">{message}</Text>}
+                <View style={styles.actions}>
+                    <Button kind="text" label={cancel} onPress={() => answer(false)} />
+                    <Button
+                        kind="text"
+                        label={action}
+                        color={destructive ? 'error' : undefined}
+                        onPress={() => answer(true)}
+                    />
+                </View>
+            </ScrollView>
+        </Modal>
+    </Portal>
+);
+
+const ConfirmProvider = ({children}) => {
+    const [question, setQuestion] = useState(null);
+    const confirm = useCallback(
+        words =>
+            new Promise(resolve => {
+                Keyboard.dismiss();
+                const answer = agreed => {
+                    setQuestion(null);
+                    resolve(agreed);
+                };
+                setQuestion({...words, answer});
+            }),
+        []
+    );
+    return (
+        <ConfirmContext value={confirm}>
+            <View aria-hidden={Boolean(question)} style={styles.app}>
+                {children}
+            </View>
+            {question && <Question {...question} />}
+        </ConfirmContext>
+    );
+};
+
+const styles = StyleSheet.create({
+    app: {flex: 1},
+    card: {
+        alignSelf: 'center',
+        width: '88%',
+        maxWidth: 400,
+        maxHeight: '90%',
+        borderRadius: radius.card,
+        backgroundColor: colors.white
+    },
+    content: {gap: space.s, padding: space.xl, paddingBottom: space.m},
+    actions: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        justifyContent: 'flex-end',
+        marginRight: -space.m
+    }
+});
+
+export default ConfirmProvider;

@@ -1,0 +1,16 @@
+export {default as Button} from './Button';
+export {default as Card} from './Card';
+export {default as Chip} from './Chip';
+export {default as Field} from './Field';
+export {default as Icon} from './Icon';
+export {default as IconButton} from './IconButton';
+export {default as MessageBar} from './MessageBar';
+export {default as Notice} from './Notice';
+export {default as NumberField} from './NumberField';
+export {default as Page} from './Page';
+export {default as Sheet} from './Sheet';
+export {default as Text} from './Text';
+export {default as Touchable} from './Touchable';
+export {default as useDiscardGuard} from './useDiscardGuard';
+export {default as ConfirmProvider, useConfirm} from './ConfirmProvider';
+export * from './theme';

@@ -1,0 +1,5 @@
+import {Page} from '../components';
+
+const SettingsScreen = () => <Page title="Settings" />;
+
+export default SettingsScreen;
