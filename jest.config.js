@@ -22,7 +22,15 @@ module.exports = {
         project('session', {globalSetup: '<rootDir>/__tests__/support/compileJava.js'}),
         project('android'),
         project('browser', {
-            globalSetup: '<rootDir>/__tests__/support/buildPreview.js'
+            globalSetup: '<rootDir>/__tests__/support/startPreview.js',
+            globalTeardown: '<rootDir>/__tests__/support/stopPreview.js',
+            // Functions are sent to the page as text, so they must not lean on Babel's helpers.
+            transform: {
+                '\\.js$': [
+                    'babel-jest',
+                    {configFile: false, plugins: ['@babel/plugin-transform-modules-commonjs']}
+                ]
+            }
         })
     ]
 };

@@ -1,0 +1,58 @@
+import {AxeBuilder} from '@axe-core/playwright';
+import {launchBrowser, openApp} from '../../preview/drive';
+
+export {button, finishGuide, setTarget} from '../../preview/drive';
+
+/**
+ * Call once at the top of a test file. Returns `open(options)`, which resolves to a page of the
+ * app; see openApp for the options. A test fails if its page throws.
+ */
+export const withPreview = () => {
+    let browser;
+    const pages = [];
+    beforeAll(async () => {
+        browser = await launchBrowser();
+    });
+    afterEach(async () => {
+        const opened = pages.splice(0);
+        await Promise.all(opened.map(page => page.context().close()));
+        expect(opened.flatMap(page => page.errors)).toEqual([]);
+    });
+    afterAll(() => browser.close());
+    return async options => {
+        const page = await openApp(browser, process.env.PREVIEW_URL, options);
+        pages.push(page);
+        return page;
+    };
+};
+
+/** Retries `check` until its expectations hold, for screens that are still catching up. */
+export const eventually = async (check, timeoutMs = 15000) => {
+    const deadline = Date.now() + timeoutMs;
+    for (;;) {
+        try {
+            return await check();
+        } catch (error) {
+            if (Date.now() > deadline) {
+                throw error;
+            }
+            await new Promise(resolve => setTimeout(resolve, 50));
+        }
+    }
+};
+
+export const expectText = (locator, text) =>
+    eventually(async () => expect(await locator.textContent()).toBe(text));
+
+export const expectVisible = locator =>
+    eventually(async () => expect(await locator.isVisible()).toBe(true));
+
+export const expectGone = locator =>
+    eventually(async () => expect(await locator.isVisible()).toBe(false));
+
+export const seriousViolations = async page => {
+    const {violations} = await new AxeBuilder({page}).analyze();
+    return violations
+        .filter(({impact}) => impact === 'serious' || impact === 'critical')
+        .map(({id, nodes}) => `${id}: ${nodes.map(node => node.html.slice(0, 200)).join(' | ')}`);
+};

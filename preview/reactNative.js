@@ -1,0 +1,5 @@
+// react-native-web, plus the parts of Android that it leaves out.
+export * from 'react-native-web';
+export {AppState} from './platform/appState';
+export {BackHandler} from './platform/backHandler';
+export {Text, TextInput} from './platform/scaledText';
