@@ -1,12 +1,18 @@
 import {combineReducers} from '@reduxjs/toolkit';
 import bookmarks from './bookmarks_reducer';
+import connectivity from './connectivity_reducer';
 import message from './message_reducer';
+import session from './session_reducer';
 import settings from './settings_reducer';
+import setup from './setup_reducer';
 import storage from './storage_reducer';
 
 export const rootReducer = combineReducers({
     bookmarks,
+    connectivity,
     message,
+    session,
     settings,
+    setup,
     storage
 });

@@ -1,0 +1,49 @@
+// Installs the simulated phone. Import it before the app.
+import {AppState, DeviceEventEmitter, NativeModules} from 'react-native';
+import {asapScheduler, auditTime} from 'rxjs';
+import {advance, letAppRun} from './clock';
+import {MockLocation, openedSettings} from './nativeModule';
+import {endIfRevoked, notification, pause, received, resume, stop} from './service';
+import {changes$, setSwitches, switches} from './switches';
+
+const ACTIONS = {Pause: pause, Resume: resume, Stop: stop};
+
+NativeModules.MockLocation = MockLocation;
+
+export const phone = {
+    set(values) {
+        AppState.setCurrent('background');
+        setSwitches(values);
+        endIfRevoked();
+        AppState.setCurrent('active');
+        return letAppRun();
+    },
+    switches: () => ({...switches}),
+    fixes: () => [...received.fixes],
+    providers: () => [...received.providers],
+    notification,
+    press(label) {
+        if (!notification()?.actions.includes(label)) {
+            throw new Error(`The notification has no "${label}" action.`);
+        }
+        ACTIONS[label]();
+        return letAppRun();
+    },
+    tapNotification() {
+        if (!notification()) {
+            throw new Error('There is no notification to tap.');
+        }
+        DeviceEventEmitter.emit('MockLocationNotificationTap', null);
+        AppState.setCurrent('active');
+        return letAppRun();
+    },
+    advance,
+    openedSettings: () => [...openedSettings],
+    /** Calls the listener after changes to any of the above. Returns the way to unsubscribe. */
+    subscribe(listener) {
+        const subscription = changes$.pipe(auditTime(0, asapScheduler)).subscribe(() => listener());
+        return () => subscription.unsubscribe();
+    }
+};
+
+window.phone = phone;

@@ -1,0 +1,30 @@
+import {wrapLongitude} from './point';
+
+const EARTH_RADIUS_M = 6371008.8;
+const RADIANS_PER_DEGREE = Math.PI / 180;
+const POLAR_LIMIT_DEG = 89.9;
+
+export const isBeyondPolarLimit = ({latitude}) => Math.abs(latitude) > POLAR_LIMIT_DEG;
+
+export const metresPerTick = ({speedKmh, intervalMs}) => (speedKmh / 3.6) * (intervalMs / 1000);
+
+/** Returns the function that takes a point to its great-circle destination. It never rounds. */
+export const createStep = (bearingDeg, distanceM) => {
+    const arc = distanceM / EARTH_RADIUS_M;
+    const cosArc = Math.cos(arc);
+    const north = Math.sin(arc) * Math.cos(bearingDeg * RADIANS_PER_DEGREE);
+    const east = Math.sin(arc) * Math.sin(bearingDeg * RADIANS_PER_DEGREE);
+
+    return ({latitude, longitude}) => {
+        const sin = Math.sin(latitude * RADIANS_PER_DEGREE);
+        const cos = Math.cos(latitude * RADIANS_PER_DEGREE);
+        const outward = cos * cosArc - sin * north;
+        const upward = sin * cosArc + cos * north;
+        return {
+            // atan2 keeps its precision near the poles, where asin loses it.
+            latitude:
+                Math.atan2(upward, Math.sqrt(outward * outward + east * east)) / RADIANS_PER_DEGREE,
+            longitude: wrapLongitude(longitude + Math.atan2(east, outward) / RADIANS_PER_DEGREE)
+        };
+    };
+};

@@ -1,0 +1,73 @@
+/** Why Start is blocked, by the name of the failing check in `state.setup`. */
+export const SETUP_MESSAGES = {
+    mockAppSelected: 'This app is not selected as the mock-location app.',
+    locationPermission: 'Location permission is not granted.',
+    notificationPermission: 'Notification permission is not granted.',
+    locationOn: 'Location is switched off on this phone.'
+};
+
+export const NO_TARGET_MESSAGE = 'Choose a target first: tap the map, search or enter coordinates.';
+
+export const ALREADY_RUNNING_MESSAGE = 'A session is already running. Stop it first.';
+
+export const STOPPED_MESSAGE =
+    'Stopped. Other apps may show the last point until they get a fresh fix.';
+
+/** Shown while `state.setup.leftoverProviders` is true. */
+export const LEFTOVER_MESSAGE =
+    'Android still holds the mock position, so other apps may get no real one. To release it, ' +
+    'select this app again as the mock-location app and come back here, or restart the phone.';
+
+/** By `state.session.errorCode`. */
+export const ERROR_MESSAGES = {
+    revoked: {
+        title: 'Mock location permission was revoked',
+        text: 'The session stopped because this is no longer the mock-location app.'
+    },
+    polar_limit: {
+        title: 'Reached polar limit',
+        text: 'A moving position cannot go beyond 89.9° north or south. A fixed one can.'
+    },
+    not_selected: {
+        title: 'Mock location not set up',
+        text: 'Select this app as the mock-location app in Developer options.'
+    },
+    location_off: {
+        title: 'Location is off',
+        text: 'Switch Location on, then press Start again.'
+    },
+    start_refused: {
+        title: 'Android did not start the session',
+        text: 'Press Start again, and keep this app open until it says Running.'
+    },
+    provider_failed: {
+        title: 'Android refused the mock position',
+        text: 'Close other mock-location tools and try again. If it keeps failing, restart the phone.'
+    },
+    service_stopped: {
+        title: 'Android stopped the session',
+        text: "Allow background battery use in this app's system settings, then start again."
+    },
+    invalid_plan: {
+        title: 'The session could not start',
+        text: 'Check the target, speed, bearing and update interval.'
+    }
+};
+
+/** By the codes in `state.session.warnings`. The session goes on in each case. */
+export const WARNING_MESSAGES = {
+    location_off: 'Location is off, so other apps get no fixes. Switch it on again.',
+    notification_hidden: 'The notification is switched off. Pause and stop the session here.',
+    battery_restricted: "Android may end this session: this app's battery use is restricted.",
+    network_not_mocked:
+        'Android refused to mock the network provider. Some apps may see the real position.',
+    fused_not_mocked:
+        'Android refused to mock the fused provider. Some apps may see the real position.',
+    track_dry: 'Holding still until more of the route is planned.'
+};
+
+/** The title and text for a session in the error state, with Android's own words if it gave any. */
+export const describeSessionError = ({errorCode, errorDetail}) => {
+    const {title, text} = ERROR_MESSAGES[errorCode];
+    return {title, text: errorDetail ? `${text} (${errorDetail})` : text};
+};
