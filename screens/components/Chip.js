@@ -6,13 +6,19 @@ import {colors, radius, shadow, space} from './theme';
 
 /**
  * A small pill inside a full-size touch target, which Paper's 32 dp Chip lacks.
- * A `floating` one has a shadow, for over the map.
+ * A `floating` one has a shadow, for over the map; a `narrow` one shares a tight row.
  */
-const Chip = ({label, icon, selected, floating, ...props}) => {
+const Chip = ({label, icon, selected, floating, narrow, ...props}) => {
     const ink = selected ? 'primaryDark' : 'text';
     return (
-        <Touchable aria-label={label} accessibilityState={{selected}} {...props}>
-            <View style={[styles.pill, floating && styles.floating, selected && styles.selected]}>
+        <Touchable aria-label={label} selected={selected} {...props}>
+            <View
+                style={[
+                    styles.pill,
+                    narrow && styles.narrow,
+                    floating && styles.floating,
+                    selected && styles.selected
+                ]}>
                 {icon && <Icon name={icon} size={18} color={selected ? ink : 'muted'} />}
                 <Text
                     size="caption"
@@ -40,6 +46,7 @@ const styles = StyleSheet.create({
         borderColor: colors.line,
         backgroundColor: colors.white
     },
+    narrow: {paddingHorizontal: space.xs},
     floating: {borderColor: colors.white, ...shadow},
     selected: {borderColor: colors.primary, backgroundColor: colors.tint},
     label: {flexShrink: 1}

@@ -23,7 +23,7 @@ const MessageBar = () => {
         }
     }, [dispatch, text, count]);
     return (
-        <View role="status" aria-live="polite" style={[styles.area, {top: insets.top + 64}]}>
+        <View role="status" aria-live="polite" style={[styles.area, {top: insets.top + space.s}]}>
             {Boolean(text) && (
                 <Text size="caption" weight="medium" color="white" style={styles.message}>
                     {text}
@@ -42,9 +42,10 @@ const styles = StyleSheet.create({
         pointerEvents: 'none'
     },
     message: {
+        width: '100%',
         maxWidth: CONTENT_MAX_WIDTH,
         paddingHorizontal: space.l,
-        paddingVertical: space.m,
+        paddingVertical: 15,
         borderRadius: radius.tile,
         backgroundColor: colors.text,
         ...shadow

@@ -2,9 +2,11 @@ import {Pressable, StyleSheet} from 'react-native';
 import {TOUCH_SIZE} from './theme';
 
 /** The base of every control: big enough for a thumb, and dimmed while pressed. */
-const Touchable = ({style, ...props}) => (
+const Touchable = ({selected, style, ...props}) => (
     <Pressable
         role="button"
+        accessibilityState={{selected}}
+        aria-pressed={selected}
         style={({pressed}) => [styles.target, style, pressed && styles.pressed]}
         {...props}
     />

@@ -1,22 +1,61 @@
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
-import {formatPoint} from '../../utils/point';
-import {Button, Text} from '../components';
+import {colors, IconButton, radius, shadow, space} from '../components';
+import SetupBanner from './components/SetupBanner';
+import useMapLayout from './hooks/useMapLayout';
+import {MapPanel} from './panel';
 
+// The map and what floats over it are siblings, so their touches never compete.
 const MapScreen = ({navigation}) => {
-    const target = useSelector(state => state.settings.lastTarget);
+    const isIdle = useSelector(state => state.session.state === 'idle');
+    const layout = useMapLayout();
     return (
-        <View style={styles.screen}>
-            <Text testID="target-coordinates">
-                {target ? formatPoint(target) : 'No target yet'}
-            </Text>
-            <Button label="Edit coordinates" onPress={() => navigation.navigate('Coordinates')} />
-            <Button label="Bookmarks" onPress={() => navigation.navigate('Bookmarks')} />
-            <Button label="Settings" onPress={() => navigation.navigate('Settings')} />
+        <View style={styles.screen} onLayout={layout.onScreenLayout}>
+            {/* <MapCanvas clearArea={layout.clearArea} {...useMapPresses()} /> */}
+            <View style={[styles.column, layout.columnStyle]}>
+                <View style={[styles.bars, layout.barsStyle]} onLayout={layout.onBarsLayout}>
+                    <View style={styles.topBar}>
+                        {/* {isIdle && <SearchBar search={search} />} */}
+                        <IconButton
+                            floating
+                            icon="cog-outline"
+                            label="Settings"
+                            onPress={() => navigation.navigate('Settings')}
+                        />
+                    </View>
+                    {isIdle && <SetupBanner style={styles.notice} />}
+                    {/* <StorageNotice style={styles.notice} />, and <BookmarkChips /> when idle */}
+                </View>
+                <View style={[styles.panel, layout.panelStyle]} onLayout={layout.onPanelLayout}>
+                    <MapPanel isCramped={layout.isCramped} />
+                </View>
+            </View>
         </View>
     );
 };
 
-const styles = StyleSheet.create({screen: {flex: 1, justifyContent: 'flex-end'}});
+const styles = StyleSheet.create({
+    screen: {flex: 1},
+    column: {position: 'absolute', top: 0, bottom: 0, left: 0, pointerEvents: 'box-none'},
+    bars: {pointerEvents: 'box-none'},
+    topBar: {
+        flexDirection: 'row',
+        justifyContent: 'flex-end',
+        alignItems: 'center',
+        gap: space.s,
+        paddingTop: space.s,
+        paddingHorizontal: space.m,
+        pointerEvents: 'box-none'
+    },
+    notice: {marginTop: space.s, marginHorizontal: space.m, ...shadow},
+    panel: {
+        flexShrink: 1,
+        marginTop: 'auto',
+        borderTopLeftRadius: radius.card,
+        borderTopRightRadius: radius.card,
+        backgroundColor: colors.white,
+        ...shadow
+    }
+});
 
 export default MapScreen;

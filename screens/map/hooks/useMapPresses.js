@@ -1,0 +1,34 @@
+import {useNavigation} from '@react-navigation/native';
+import {useCallback} from 'react';
+import {Keyboard} from 'react-native';
+import {useDispatch, useStore} from 'react-redux';
+import {messageShown} from '../../../reducers/message_reducer';
+import {selectSessionIsLive} from '../../../reducers/session_reducer';
+import {targetTapped} from '../../../reducers/settings_reducer';
+
+/** `onTap` and `onLongPress` for the map. */
+const useMapPresses = () => {
+    const dispatch = useDispatch();
+    const store = useStore();
+    const navigation = useNavigation();
+    const onTap = useCallback(
+        point => {
+            Keyboard.dismiss();
+            dispatch(
+                selectSessionIsLive(store.getState())
+                    ? messageShown(
+                          'The target is locked during a session. Stop it to choose another.'
+                      )
+                    : targetTapped(point)
+            );
+        },
+        [dispatch, store]
+    );
+    const onLongPress = useCallback(
+        point => navigation.navigate('SaveBookmark', {point}),
+        [navigation]
+    );
+    return {onTap, onLongPress};
+};
+
+export default useMapPresses;

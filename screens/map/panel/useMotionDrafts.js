@@ -1,0 +1,26 @@
+import {useDispatch, useSelector} from 'react-redux';
+import {settingsChanged} from '../../../reducers/settings_reducer';
+import {readBearing, readSpeed} from '../../../utils/motionInput';
+import {speedIn} from '../../../utils/units';
+import {useNumberDraft} from '../../components';
+
+/** What is typed in the speed and bearing fields, and the first error among them. */
+const useMotionDrafts = () => {
+    const dispatch = useDispatch();
+    const unit = useSelector(state => state.settings.speedUnit);
+    const speed = useNumberDraft({
+        value: useSelector(state => state.settings.lastSpeedKmh),
+        format: speedKmh => String(speedIn(unit, speedKmh)),
+        read: text => readSpeed(text, unit),
+        onChange: lastSpeedKmh => dispatch(settingsChanged({lastSpeedKmh, lastPreset: 'custom'}))
+    });
+    const bearing = useNumberDraft({
+        value: useSelector(state => state.settings.lastBearingDeg),
+        format: String,
+        read: readBearing,
+        onChange: lastBearingDeg => dispatch(settingsChanged({lastBearingDeg}))
+    });
+    return {speed, bearing, unit, error: speed.fieldProps.error ?? bearing.fieldProps.error};
+};
+
+export default useMotionDrafts;
