@@ -3,9 +3,11 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {PaperProvider} from 'react-native-paper';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
+import {PersistGate} from 'redux-persist/integration/react';
 import AppRoutes from './routes';
-import {ConfirmProvider, MessageBar, paperTheme} from './screens/components';
-import {store} from './store';
+import {ConfirmProvider, ErrorBoundary, MessageBar, paperTheme} from './screens/components';
+import CrashScreen from './screens/crash/CrashScreen';
+import {persistor, store} from './store';
 
 // Edge to edge, Android does not shrink the window for the keyboard, so the whole app does it here.
 const App = () => (
@@ -14,10 +16,14 @@ const App = () => (
             <SafeAreaProvider>
                 <Provider store={store}>
                     <PaperProvider theme={paperTheme}>
-                        <ConfirmProvider>
-                            <AppRoutes />
-                            <MessageBar />
-                        </ConfirmProvider>
+                        <ErrorBoundary Fallback={CrashScreen}>
+                            <ConfirmProvider>
+                                <PersistGate persistor={persistor}>
+                                    <AppRoutes />
+                                </PersistGate>
+                            </ConfirmProvider>
+                        </ErrorBoundary>
+                        <MessageBar />
                     </PaperProvider>
                 </Provider>
             </SafeAreaProvider>

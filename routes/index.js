@@ -1,10 +1,19 @@
-import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {
+    DefaultTheme,
+    NavigationContainer,
+    StackActions,
+    useNavigationContainerRef
+} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {useEffect} from 'react';
 import {useSelector} from 'react-redux';
 import {colors} from '../screens/components';
 import MapScreen from '../screens/map/MapScreen';
+import AboutScreen from '../screens/settings/AboutScreen';
 import SettingsScreen from '../screens/settings/SettingsScreen';
+import SetupCheckSheet from '../screens/setup/SetupCheckSheet';
 import SetupGuideScreen from '../screens/setup/SetupGuideScreen';
+import {notificationTaps$} from '../services/phone';
 
 const Stack = createNativeStackNavigator();
 
@@ -19,20 +28,30 @@ const sheetOptions = {
 
 const AppRoutes = () => {
     const onboardingDone = useSelector(state => state.settings.onboardingDone);
+    const navigation = useNavigationContainerRef();
+    useEffect(() => {
+        const subscription = notificationTaps$.subscribe(() => {
+            if (navigation.isReady() && navigation.canGoBack()) {
+                navigation.dispatch(StackActions.popToTop());
+            }
+        });
+        return () => subscription.unsubscribe();
+    }, [navigation]);
     return (
-        <NavigationContainer theme={theme} documentTitle={{enabled: false}}>
+        <NavigationContainer ref={navigation} theme={theme} documentTitle={{enabled: false}}>
             <Stack.Navigator screenOptions={pageOptions}>
                 {onboardingDone ? (
                     <>
                         <Stack.Screen name="Map" component={MapScreen} options={mapOptions} />
                         <Stack.Screen name="Settings" component={SettingsScreen} />
+                        <Stack.Screen name="About" component={AboutScreen} />
                         <Stack.Screen name="SetupGuide" component={SetupGuideScreen} />
                     </>
                 ) : (
                     <Stack.Screen name="FirstRun" component={SetupGuideScreen} />
                 )}
                 <Stack.Group screenOptions={sheetOptions}>
-                    <></>
+                    <Stack.Screen name="SetupCheck" component={SetupCheckSheet} />
                 </Stack.Group>
             </Stack.Navigator>
         </NavigationContainer>

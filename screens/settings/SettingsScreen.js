@@ -1,5 +1,32 @@
-import {Page} from '../components';
+import {Card, Page} from '../components';
+import ClearBookmarksRow from './components/ClearBookmarksRow';
+import SessionSettings from './components/SessionSettings';
+import SettingsRow from './components/SettingsRow';
 
-const SettingsScreen = () => <Page title="Settings" />;
+const SettingsScreen = ({navigation}) => (
+    <Page title="Settings">
+        <SessionSettings />
+        <Card flush title="Setup">
+            <SettingsRow
+                icon="format-list-numbered"
+                label="Setup guide"
+                onPress={() => navigation.navigate('SetupGuide')}
+            />
+            <SettingsRow
+                icon="check-circle-outline"
+                label="Setup check"
+                onPress={() => navigation.navigate('SetupCheck')}
+            />
+        </Card>
+        <Card flush title="App">
+            <SettingsRow
+                icon="information-outline"
+                label="About"
+                onPress={() => navigation.navigate('About')}
+            />
+            <ClearBookmarksRow />
+        </Card>
+    </Page>
+);
 
 export default SettingsScreen;

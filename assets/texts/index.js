@@ -1,0 +1,36 @@
+export const ACCEPTABLE_USE = `
+This app is for development, QA, demonstrations and authorized testing.
+
+Do not use it for **deception or fraud**, to **evade security or eligibility controls**, to
+**falsify attendance**, or to **interfere with anything safety-critical**.
+`;
+
+export const SEARCH_DISCLOSURE =
+    'Map tiles come from OpenStreetMap. Search text goes to this phone’s own place provider, ' +
+    'usually Google; Settings can turn that off.';
+
+export const MOCK_FLAG = `
+Android flags every position from this app as mock, and this app never hides that.
+
+Other apps may detect or reject mock positions. Banking, ride and game apps often do.
+`;
+
+export const PRIVACY = `
+- **Map tile requests** go to OpenStreetMap, or to the tile address in Settings. They show which
+  area you look at.
+- **Search text** and your language go to the search addresses in Settings. With none set, they go
+  to this phone’s own place provider, usually Google, which may add data of its own. Settings can
+  turn that off. Coordinates and map links are never sent.
+
+Nothing else leaves the phone. Bookmarks and settings stay in private storage and out of backups.
+There are no ads, accounts or analytics.
+`;
+
+export const CREDITS = `
+- Map data © [OpenStreetMap contributors](https://www.openstreetmap.org/copyright), ODbL.
+  [Report a map error](https://www.openstreetmap.org/fixthemap).
+- Map drawn by MapLibre, in a VersaTiles style. Land outline from Natural Earth.
+- Cities from [GeoNames](https://www.geonames.org), CC BY 4.0.
+- Poppins and Noto Sans fonts, SIL Open Font License 1.1.
+- Material Design Icons by Pictogrammers, Apache License 2.0.
+`;

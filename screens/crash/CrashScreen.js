@@ -1,0 +1,37 @@
+import {ScrollView, StyleSheet} from 'react-native';
+import {SafeAreaView} from 'react-native-safe-area-context';
+import {useSelector} from 'react-redux';
+import {selectSessionIsLive} from '../../reducers/session_reducer';
+import {stopSession} from '../../services/session';
+import {Button, colors, space, Text} from '../components';
+
+/** Stands in for a screen that threw. The session runs in the service, so it can still be stopped. */
+const CrashScreen = ({error, onRetry}) => {
+    const isLive = useSelector(selectSessionIsLive);
+    return (
+        <SafeAreaView style={styles.screen}>
+            <ScrollView contentContainerStyle={styles.content}>
+                <Text role="heading" size="title">
+                    Something went wrong
+                </Text>
+                <Text>
+                    {isLive ? 'The mock position is still active.' : 'No session is running.'}
+                </Text>
+                <Text selectable size="caption" color="muted">
+                    {String(error)}
+                </Text>
+                {isLive && (
+                    <Button kind="danger" icon="stop" label="Stop" onPress={() => stopSession()} />
+                )}
+                <Button kind="tonal" label="Try again" onPress={onRetry} />
+            </ScrollView>
+        </SafeAreaView>
+    );
+};
+
+const styles = StyleSheet.create({
+    screen: {flex: 1, backgroundColor: colors.white},
+    content: {flexGrow: 1, justifyContent: 'center', gap: space.l, padding: space.xl}
+});
+
+export default CrashScreen;
