@@ -32,7 +32,7 @@ module.exports = {
     overrides: [
         ...LAYERS.map(layer => ({files: [`${layer}/**`], rules: layerRules(layer)})),
         {
-            files: ['App.js', 'index.js', ...LAYERS.map(layer => `${layer}/**`)],
+            files: ['./App.js', './index.js', ...LAYERS.map(layer => `${layer}/**`)],
             excludedFiles: ['services/phone/**'],
             rules: {
                 'no-restricted-imports': [

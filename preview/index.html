@@ -9,7 +9,7 @@
     </head>
     <body>
         <main id="app"></main>
-        <aside id="bench" aria-label="Simulated phone"></aside>
+        <aside id="side-panel" aria-label="Simulated phone"></aside>
         <script type="module" src="./main.js"></script>
     </body>
 </html>

@@ -1,5 +1,8 @@
+// The simulated phone comes first, since the app looks for its native module as it loads.
+import {showSidePanel} from './sidePanel';
 import {AppRegistry} from 'react-native';
 import {name} from '../app.json';
 import '../index';
 
 AppRegistry.runApplication(name, {rootTag: document.getElementById('app')});
+showSidePanel(document.getElementById('side-panel'));

@@ -32,8 +32,61 @@ body {
     scrollbar-width: none;
 }
 
-#bench {
+#side-panel {
     display: none;
+    width: 380px;
+    max-height: 100%;
+    overflow: auto;
+    color: #050916;
+    font: 14px/1.5 Poppins-Regular;
+
+    h1,
+    h2,
+    strong {
+        margin: 0 0 6px;
+        font: 20px Poppins-SemiBold;
+    }
+
+    h2 {
+        color: #5f6b8a;
+        font-size: 12px;
+        text-transform: uppercase;
+    }
+
+    strong {
+        font-size: 14px;
+    }
+
+    section {
+        margin: 12px 0;
+        padding: 16px;
+        border-radius: 20px;
+        background: #fff;
+    }
+
+    label {
+        display: flex;
+        gap: 8px;
+        padding: 3px 0;
+        accent-color: #1b7f46;
+    }
+
+    button {
+        margin: 8px 8px 0 0;
+        padding: 8px 14px;
+        border: 0;
+        border-radius: 100px;
+        background: #dcffeb;
+        color: #125c32;
+        font: 12px Poppins-SemiBold;
+        cursor: pointer;
+    }
+
+    p,
+    pre {
+        margin: 0;
+        font-size: 12px;
+    }
 }
 
 /* A window as small as a phone, upright or on its side, shows the app alone. */
@@ -54,7 +107,7 @@ body {
         border-radius: 36px;
     }
 
-    #bench {
+    #side-panel {
         display: block;
     }
 }
