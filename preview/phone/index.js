@@ -1,14 +1,12 @@
 // Installs the simulated phone. Import it before the app.
-import {AppState, DeviceEventEmitter, NativeModules} from 'react-native';
+import {AppState, DeviceEventEmitter} from 'react-native';
 import {asapScheduler, auditTime} from 'rxjs';
 import {advance, letAppRun} from './clock';
-import {MockLocation, openedSettings} from './nativeModule';
+import {openedSettings} from './nativeModule';
 import {endIfRevoked, notification, pause, received, resume, stop} from './service';
 import {changes$, setSwitches, switches} from './switches';
 
 const ACTIONS = {Pause: pause, Resume: resume, Stop: stop};
-
-NativeModules.MockLocation = MockLocation;
 
 export const phone = {
     set(values) {

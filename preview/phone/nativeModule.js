@@ -1,4 +1,5 @@
 // The simulated twin of MockLocationModule.java.
+import {NativeModules} from 'react-native';
 import samplePlaces from '../../assets/samplePlaces.json';
 import {INTERVAL_RANGE_MS, isWithin} from '../../utils/motion';
 import {isPoint} from '../../utils/point';
@@ -64,7 +65,7 @@ const later =
     (...args) =>
         Promise.resolve().then(() => method(...args));
 
-export const MockLocation = {
+NativeModules.MockLocation = {
     start: later(start),
     extend: later(service.extend),
     pause: later(service.pause),
