@@ -1,0 +1,28 @@
+import {createSlice} from '@reduxjs/toolkit';
+import {targetChosen} from './settings_reducer';
+
+const mapSlice = createSlice({
+    name: 'map',
+    // The count changes even when the same point is chosen again, so the map returns to it.
+    initialState: {targetsChosen: 0, draggedBearingDeg: null},
+    reducers: {
+        // Kept apart from the settings until the drag ends, since each change to those is stored.
+        headingDragged(state, {payload: bearingDeg}) {
+            state.draggedBearingDeg = bearingDeg;
+        },
+        headingReleased(state) {
+            state.draggedBearingDeg = null;
+        }
+    },
+    extraReducers: builder =>
+        builder.addCase(targetChosen, state => {
+            state.targetsChosen += 1;
+        })
+});
+
+export const {headingDragged, headingReleased} = mapSlice.actions;
+
+export const selectShownBearing = ({map, settings}) =>
+    map.draggedBearingDeg ?? settings.lastBearingDeg;
+
+export default mapSlice.reducer;

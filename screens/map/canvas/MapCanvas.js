@@ -1,0 +1,63 @@
+import {memo, useRef, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
+import {selectSessionIsLive} from '../../../reducers/session_reducer';
+import {colors, space, TOUCH_SIZE} from '../../components';
+import Attribution from './components/Attribution';
+import BaseMap from './components/BaseMap';
+import Crosshair from './components/Crosshair';
+import HeadingArrow from './components/HeadingArrow';
+import MapControls from './components/MapControls';
+import OfflineNotice from './components/OfflineNotice';
+import useCamera from './hooks/useCamera';
+import useTiles from './hooks/useTiles';
+
+const ROOMY_HEIGHT = 260;
+
+/** The map and its controls. `clearArea` is how much of each edge the screen's bars cover, in dp. */
+const MapCanvas = ({clearArea, onTap, onLongPress}) => {
+    const mapRef = useRef(null);
+    const {camera, cameraRef} = useCamera(clearArea);
+    const tiles = useTiles();
+    const live = useSelector(selectSessionIsLive);
+    const target = useSelector(({settings}) => settings.lastTarget);
+    const moveMode = useSelector(({settings}) => settings.lastMode === 'move');
+    const [roomy, setRoomy] = useState(true);
+
+    return (
+        <View style={[StyleSheet.absoluteFill, styles.canvas]}>
+            <BaseMap {...{mapRef, camera, cameraRef, tiles, live, onTap, onLongPress}} />
+            {!live && moveMode && target && (
+                <HeadingArrow camera={camera} mapRef={mapRef} target={target} />
+            )}
+            <View
+                pointerEvents="box-none"
+                style={[styles.clearArea, clearArea]}
+                onLayout={({nativeEvent}) => setRoomy(nativeEvent.layout.height >= ROOMY_HEIGHT)}>
+                {!live && <Crosshair camera={camera} target={target} />}
+                <View pointerEvents="none" style={styles.noticeRow}>
+                    {tiles.unavailable && <OfflineNotice online={tiles.online} brief={!roomy} />}
+                </View>
+                <MapControls
+                    camera={camera}
+                    live={live}
+                    onSetTarget={() => onTap(camera.view$.value.center)}
+                />
+                <Attribution />
+            </View>
+        </View>
+    );
+};
+
+const styles = StyleSheet.create({
+    canvas: {overflow: 'hidden', backgroundColor: colors.line},
+    clearArea: {position: 'absolute'},
+    noticeRow: {
+        alignItems: 'flex-start',
+        marginTop: space.s,
+        marginLeft: space.m,
+        marginRight: space.m + TOUCH_SIZE + space.s
+    }
+});
+
+export default memo(MapCanvas);

@@ -1,0 +1,61 @@
+import {useEffect, useRef, useState} from 'react';
+import {useSelector, useStore} from 'react-redux';
+import {selectSessionIsLive} from '../../../../reducers/session_reducer';
+import {createCamera} from '../../../../services/map';
+
+const selectFocus = state =>
+    (selectSessionIsLive(state) && state.session.current) || state.settings.lastTarget;
+
+// Android takes padding in whole dp.
+const toPadding = ({top, right, bottom, left}) => ({
+    top: Math.round(top),
+    right: Math.round(right),
+    bottom: Math.round(bottom),
+    left: Math.round(left)
+});
+
+/** Keeps the map on what matters: a chosen target, the heading arrow or a session's position. */
+const useCamera = ({top, right, bottom, left}) => {
+    const store = useStore();
+    const cameraRef = useRef(null);
+    const [camera] = useState(() =>
+        createCamera({
+            target: selectFocus(store.getState()),
+            padding: toPadding({top, right, bottom, left}),
+            move: stop => cameraRef.current?.easeTo(stop)
+        })
+    );
+    const live = useSelector(selectSessionIsLive);
+    const targetsChosen = useSelector(({map}) => map.targetsChosen);
+    const moveMode = useSelector(({settings}) => settings.lastMode === 'move');
+
+    useEffect(() => {
+        camera.setPadding(toPadding({top, right, bottom, left}));
+    }, [camera, top, right, bottom, left]);
+
+    useEffect(() => {
+        const focus = selectFocus(store.getState());
+        if (focus) {
+            camera.show(focus);
+        }
+    }, [camera, store, targetsChosen, moveMode]);
+
+    useEffect(() => {
+        if (!live) {
+            return undefined;
+        }
+        camera.follow(selectFocus(store.getState()));
+        return () => {
+            // The marker goes back to the target, and a camera that followed it goes along.
+            const {lastTarget} = store.getState().settings;
+            if (camera.following$.value && lastTarget) {
+                camera.show(lastTarget);
+            }
+            camera.stopFollowing();
+        };
+    }, [camera, store, live]);
+
+    return {camera, cameraRef};
+};
+
+export default useCamera;

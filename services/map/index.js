@@ -1,0 +1,5 @@
+export {createCamera, ZOOM_RANGE} from './camera';
+export {bearingToOffset, offsetToBearing, screenDistance, toLngLat, toPoint} from './geometry';
+export {sessionShapes, targetShapes, watchSessionMarker} from './marker';
+export {freshPosition$} from './myPosition';
+export {BELOW_LABELS, BELOW_TILES, buildStyle, failedSources$, nameAppToTileServer} from './tiles';
