@@ -1,6 +1,7 @@
 import {combineReducers} from '@reduxjs/toolkit';
 import bookmarks from './bookmarks_reducer';
 import connectivity from './connectivity_reducer';
+import map from './map_reducer';
 import message from './message_reducer';
 import session from './session_reducer';
 import settings from './settings_reducer';
@@ -10,6 +11,7 @@ import storage from './storage_reducer';
 export const rootReducer = combineReducers({
     bookmarks,
     connectivity,
+    map,
     message,
     session,
     settings,

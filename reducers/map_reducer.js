@@ -1,5 +1,10 @@
 import {createSlice} from '@reduxjs/toolkit';
+import {REHYDRATE} from 'redux-persist';
 import {targetChosen} from './settings_reducer';
+
+const countChoice = state => {
+    state.targetsChosen += 1;
+};
 
 const mapSlice = createSlice({
     name: 'map',
@@ -14,10 +19,9 @@ const mapSlice = createSlice({
             state.draggedBearingDeg = null;
         }
     },
+    // After a slow read, the stored target arrives with the map already showing.
     extraReducers: builder =>
-        builder.addCase(targetChosen, state => {
-            state.targetsChosen += 1;
-        })
+        builder.addCase(targetChosen, countChoice).addCase(REHYDRATE, countChoice)
 });
 
 export const {headingDragged, headingReleased} = mapSlice.actions;

@@ -1,6 +1,6 @@
 import {wrapLongitude} from './point';
 
-const EARTH_RADIUS_M = 6371008.8;
+export const EARTH_RADIUS_M = 6371008.8;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 const POLAR_LIMIT_DEG = 89.9;
 

@@ -86,7 +86,6 @@ export const Map = ({ref, mapStyle, style, testID, children, ...props}) => {
     }, [loaded, emit]);
 
     useImperativeHandle(ref, () => ({
-        getCenter: async () => view.map.getCenter().wrap().toArray(),
         // As on Android, the answer is for the copy of the world that is nearest the centre.
         project: async ([longitude, latitude]) => {
             const turns = Math.round((view.map.getCenter().lng - longitude) / 360);

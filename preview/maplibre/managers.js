@@ -35,7 +35,7 @@ export const LocationManager = {
     addListener: listener => {
         const deliver = () => {
             const {locationOn, locationPermission} = window.phone.switches();
-            if (locationOn && locationPermission) {
+            if (locationOn && locationPermission === true) {
                 lastPosition = readPosition();
                 listener(lastPosition);
             }

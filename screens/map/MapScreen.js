@@ -1,17 +1,20 @@
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {colors, IconButton, radius, shadow, space} from '../components';
+import {MapCanvas} from './canvas';
 import SetupBanner from './components/SetupBanner';
 import useMapLayout from './hooks/useMapLayout';
+import useMapPresses from './hooks/useMapPresses';
 import {MapPanel} from './panel';
 
 // The map and what floats over it are siblings, so their touches never compete.
 const MapScreen = ({navigation}) => {
     const isIdle = useSelector(state => state.session.state === 'idle');
     const layout = useMapLayout();
+    const presses = useMapPresses();
     return (
         <View style={styles.screen} onLayout={layout.onScreenLayout}>
-            {/* <MapCanvas clearArea={layout.clearArea} {...useMapPresses()} /> */}
+            <MapCanvas clearArea={layout.clearArea} {...presses} />
             <View style={[styles.column, layout.columnStyle]}>
                 <View style={[styles.bars, layout.barsStyle]} onLayout={layout.onBarsLayout}>
                     <View style={styles.topBar}>

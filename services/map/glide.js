@@ -1,4 +1,5 @@
 import {defer, map, of, switchMap, takeWhile, tap, timer} from 'rxjs';
+import {metresPerTick} from '../../utils/movement';
 import {pointBetween, screenDistance} from './geometry';
 
 const SHORTEST_FRAME_MS = 33;
@@ -6,10 +7,10 @@ const SMALLEST_STEP_DP = 0.5;
 // Farther behind than this many fixes, as after a stall, the marker jumps.
 const LONGEST_GLIDE_FIXES = 3;
 
-const canGlide = (shown, fix) => {
-    const stepM = (fix.speedKmh / 3.6) * (fix.intervalMs / 1000);
-    return shown?.id === fix.id && fix.distanceM - shown.distanceM <= stepM * LONGEST_GLIDE_FIXES;
-};
+const canGlide = (shown, fix) =>
+    fix.isSeen &&
+    shown?.id === fix.id &&
+    fix.distanceM - shown.distanceM <= metresPerTick(fix) * LONGEST_GLIDE_FIXES;
 
 // Only as many frames as the eye can tell apart: a walk at street zoom takes two a second.
 const frames = (from, to, zoom) => {
@@ -29,8 +30,8 @@ const frames = (from, to, zoom) => {
 };
 
 /**
- * Turns fixes `{id, point, distanceM, speedKmh, intervalMs}` into the marker's frames, which reach
- * each fix one interval after it came. The camera is sent the same way and animates natively.
+ * Turns fixes `{id, point, distanceM, speedKmh, intervalMs, isSeen}` into the marker's frames,
+ * which reach each fix one interval after it came. The camera is sent along and animates natively.
  */
 export const glide = camera => fixes$ =>
     defer(() => {

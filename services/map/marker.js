@@ -1,21 +1,10 @@
-import {AppState} from 'react-native';
-import {defer, distinctUntilChanged, EMPTY, filter, from, fromEventPattern, map, startWith, switchMap} from 'rxjs';
+import {defer, distinctUntilChanged, filter, from, map} from 'rxjs';
 import {store} from '../../store';
+import {appIsVisible} from '../phone';
 import {courseLine, toLngLat} from './geometry';
 import {glide} from './glide';
 
 export const LONGEST_LINE_M = 100000;
-
-const onScreen$ = defer(() =>
-    fromEventPattern(
-        handler => AppState.addEventListener('change', handler),
-        (_, subscription) => subscription.remove()
-    ).pipe(
-        startWith(AppState.currentState),
-        map(state => state !== 'background'),
-        distinctUntilChanged()
-    )
-);
 
 const isSameFix = (a, b) => a.id === b.id && a.distanceM === b.distanceM;
 
@@ -23,12 +12,11 @@ const fixes$ = defer(() => from(store)).pipe(
     map(({session}) => session),
     filter(session => Boolean(session.current)),
     distinctUntilChanged(isSameFix),
-    map(session => ({...session, point: session.current}))
+    map(session => ({...session, point: session.current, isSeen: appIsVisible()}))
 );
 
-/** The frames of a session's marker. There are none while the app is in the background. */
-export const watchSessionMarker = camera =>
-    onScreen$.pipe(switchMap(onScreen => (onScreen ? fixes$.pipe(glide(camera)) : EMPTY)));
+/** The frames of a session's marker. A fixed session has just one. */
+export const watchSessionMarker = camera => fixes$.pipe(glide(camera));
 
 const feature = (part, type, coordinates) => ({
     type: 'Feature',
@@ -52,7 +40,8 @@ export const targetShapes = (target, bearingDeg) =>
  * line however long the session runs, and it needs no record of fixes that the app slept through.
  */
 export const sessionShapes = ({point, bearingDeg, distanceM}) => {
-    const trail = distanceM > 0 && courseLine(point, bearingDeg, -Math.min(distanceM, LONGEST_LINE_M));
+    const trail =
+        distanceM > 0 && courseLine(point, bearingDeg, -Math.min(distanceM, LONGEST_LINE_M));
     return collect([
         feature('position', 'Point', toLngLat(point)),
         trail && feature('trail', 'LineString', trail),

@@ -13,6 +13,8 @@ import useCamera from './hooks/useCamera';
 import useTiles from './hooks/useTiles';
 
 const ROOMY_HEIGHT = 260;
+// Below this, as with the keyboard open, the controls would run under the bars.
+const CONTROLS_HEIGHT = 116;
 
 /** The map and its controls. `clearArea` is how much of each edge the screen's bars cover, in dp. */
 const MapCanvas = ({clearArea, onTap, onLongPress}) => {
@@ -22,7 +24,7 @@ const MapCanvas = ({clearArea, onTap, onLongPress}) => {
     const live = useSelector(selectSessionIsLive);
     const target = useSelector(({settings}) => settings.lastTarget);
     const moveMode = useSelector(({settings}) => settings.lastMode === 'move');
-    const [roomy, setRoomy] = useState(true);
+    const [height, setHeight] = useState(ROOMY_HEIGHT);
 
     return (
         <View style={[StyleSheet.absoluteFill, styles.canvas]}>
@@ -31,18 +33,21 @@ const MapCanvas = ({clearArea, onTap, onLongPress}) => {
                 <HeadingArrow camera={camera} mapRef={mapRef} target={target} />
             )}
             <View
-                pointerEvents="box-none"
                 style={[styles.clearArea, clearArea]}
-                onLayout={({nativeEvent}) => setRoomy(nativeEvent.layout.height >= ROOMY_HEIGHT)}>
+                onLayout={({nativeEvent}) => setHeight(nativeEvent.layout.height)}>
                 {!live && <Crosshair camera={camera} target={target} />}
-                <View pointerEvents="none" style={styles.noticeRow}>
-                    {tiles.unavailable && <OfflineNotice online={tiles.online} brief={!roomy} />}
+                <View style={styles.noticeRow}>
+                    {tiles.unavailable && (
+                        <OfflineNotice online={tiles.online} brief={height < ROOMY_HEIGHT} />
+                    )}
                 </View>
-                <MapControls
-                    camera={camera}
-                    live={live}
-                    onSetTarget={() => onTap(camera.view$.value.center)}
-                />
+                {height >= CONTROLS_HEIGHT && (
+                    <MapControls
+                        camera={camera}
+                        live={live}
+                        onSetTarget={() => onTap(camera.view$.value.center)}
+                    />
+                )}
                 <Attribution />
             </View>
         </View>
@@ -51,8 +56,9 @@ const MapCanvas = ({clearArea, onTap, onLongPress}) => {
 
 const styles = StyleSheet.create({
     canvas: {overflow: 'hidden', backgroundColor: colors.line},
-    clearArea: {position: 'absolute'},
+    clearArea: {pointerEvents: 'box-none', position: 'absolute'},
     noticeRow: {
+        pointerEvents: 'none',
         alignItems: 'flex-start',
         marginTop: space.s,
         marginLeft: space.m,

@@ -1,4 +1,5 @@
 import {useDispatch, useSelector} from 'react-redux';
+import {selectShownBearing} from '../../../reducers/map_reducer';
 import {settingsChanged} from '../../../reducers/settings_reducer';
 import {readBearing, readSpeed} from '../../../utils/motionInput';
 import {speedIn} from '../../../utils/units';
@@ -15,7 +16,7 @@ const useMotionDrafts = () => {
         onChange: lastSpeedKmh => dispatch(settingsChanged({lastSpeedKmh, lastPreset: 'custom'}))
     });
     const bearing = useNumberDraft({
-        value: useSelector(state => state.settings.lastBearingDeg),
+        value: useSelector(selectShownBearing),
         format: String,
         read: readBearing,
         onChange: lastBearingDeg => dispatch(settingsChanged({lastBearingDeg}))

@@ -14,7 +14,10 @@ const Crosshair = ({camera, target}) => {
     const onMarker$ = useMemo(
         () =>
             camera.view$.pipe(
-                map(({center, zoom}) => Boolean(target) && screenDistance(center, target, zoom) < ON_MARKER_DP),
+                map(
+                    ({center, zoom}) =>
+                        Boolean(target) && screenDistance(center, target, zoom) < ON_MARKER_DP
+                ),
                 distinctUntilChanged()
             ),
         [camera, target]
@@ -22,7 +25,7 @@ const Crosshair = ({camera, target}) => {
     const onMarker = useStream(onMarker$, true);
 
     return (
-        <View aria-hidden pointerEvents="none" style={[StyleSheet.absoluteFill, styles.middle]}>
+        <View aria-hidden style={[StyleSheet.absoluteFill, styles.middle]}>
             {!onMarker && (
                 <Svg testID="crosshair" width={32} height={32} viewBox="-16 -16 32 32">
                     <Path d={ARMS} stroke={colors.white} strokeWidth={5} strokeLinecap="round" />
@@ -34,7 +37,7 @@ const Crosshair = ({camera, target}) => {
 };
 
 const styles = StyleSheet.create({
-    middle: {alignItems: 'center', justifyContent: 'center'}
+    middle: {pointerEvents: 'none', alignItems: 'center', justifyContent: 'center'}
 });
 
 export default Crosshair;

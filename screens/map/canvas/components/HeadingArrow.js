@@ -39,8 +39,8 @@ const HeadingArrow = ({camera, mapRef, target}) => {
     const dialPlace = place && {left: place[0] - DIAL_SIZE / 2, top: place[1] - DIAL_SIZE / 2};
 
     return (
-        <View pointerEvents="box-none" style={[styles.dial, dialPlace ?? styles.away]}>
-            <View pointerEvents="none" style={styles.orbit} />
+        <View style={[styles.dial, dialPlace ?? styles.away]}>
+            <View style={styles.orbit} />
             <GestureDetector gesture={gesture}>
                 <View
                     accessible
@@ -55,9 +55,7 @@ const HeadingArrow = ({camera, mapRef, target}) => {
                         turnBy(SPOKEN_STEPS_DEG[nativeEvent.actionName] ?? 0)
                     }
                     style={[styles.handle, handlePlace]}>
-                    <View
-                        pointerEvents="none"
-                        style={[styles.knob, {transform: [{rotate: `${bearingDeg}deg`}]}]}>
+                    <View style={[styles.knob, {transform: [{rotate: `${bearingDeg}deg`}]}]}>
                         <Svg width={KNOB_SIZE} height={KNOB_SIZE} viewBox="-17 -17 34 34">
                             <Circle r={15} fill={colors.primary} />
                             <Path d="M0 -9.5 7 7.5 0 4 -7 7.5Z" fill={colors.white} />
@@ -72,9 +70,16 @@ const HeadingArrow = ({camera, mapRef, target}) => {
 const centred = {alignItems: 'center', justifyContent: 'center'};
 
 const styles = StyleSheet.create({
-    dial: {position: 'absolute', width: DIAL_SIZE, height: DIAL_SIZE, ...centred},
+    dial: {
+        pointerEvents: 'box-none',
+        position: 'absolute',
+        width: DIAL_SIZE,
+        height: DIAL_SIZE,
+        ...centred
+    },
     away: {left: -DIAL_SIZE, top: -DIAL_SIZE},
     orbit: {
+        pointerEvents: 'none',
         position: 'absolute',
         width: 2 * ORBIT,
         height: 2 * ORBIT,
@@ -84,7 +89,12 @@ const styles = StyleSheet.create({
         opacity: 0.45
     },
     handle: {width: TOUCH_SIZE, height: TOUCH_SIZE, ...centred},
-    knob: {borderRadius: radius.pill, backgroundColor: colors.white, ...shadow}
+    knob: {
+        pointerEvents: 'none',
+        borderRadius: radius.pill,
+        backgroundColor: colors.white,
+        ...shadow
+    }
 });
 
 export default HeadingArrow;

@@ -7,9 +7,15 @@ const MyPositionButton = ({camera}) => {
     const {locating, locate} = useMyPosition(camera);
     return (
         <View>
-            <IconButton floating icon="near-me" label="My position" aria-busy={locating} onPress={locate} />
+            <IconButton
+                floating
+                icon="crosshairs-gps"
+                label="My position"
+                aria-busy={locating}
+                onPress={locate}
+            />
             {locating && (
-                <View aria-hidden pointerEvents="none" style={[StyleSheet.absoluteFill, styles.busy]}>
+                <View aria-hidden style={[StyleSheet.absoluteFill, styles.busy]}>
                     <ActivityIndicator color={colors.primary} />
                 </View>
             )}
@@ -22,7 +28,7 @@ const FollowButton = ({camera}) => {
     return (
         <IconButton
             floating
-            icon="near-me"
+            icon="crosshairs-gps"
             label="My position"
             accessibilityHint="Follows the mock position"
             color={following ? 'primary' : 'text'}
@@ -34,7 +40,7 @@ const FollowButton = ({camera}) => {
 
 /** A column that grows from the bottom right corner, and spills to the left in a low area. */
 const MapControls = ({camera, live, onSetTarget}) => (
-    <View pointerEvents="box-none" style={styles.controls}>
+    <View style={styles.controls}>
         {live ? <FollowButton camera={camera} /> : <MyPositionButton camera={camera} />}
         <View style={styles.zoom}>
             <IconButton icon="plus" label="Zoom in" onPress={() => camera.zoomBy(1)} />
@@ -44,7 +50,7 @@ const MapControls = ({camera, live, onSetTarget}) => (
         {!live && (
             <IconButton
                 floating
-                icon="crosshairs-gps"
+                icon="map-marker-plus"
                 label="Set target at crosshair"
                 color="primary"
                 onPress={onSetTarget}
@@ -55,6 +61,7 @@ const MapControls = ({camera, live, onSetTarget}) => (
 
 const styles = StyleSheet.create({
     controls: {
+        pointerEvents: 'box-none',
         position: 'absolute',
         top: space.s,
         right: space.m,
@@ -68,7 +75,12 @@ const styles = StyleSheet.create({
     zoom: {width: TOUCH_SIZE, borderRadius: radius.pill, backgroundColor: colors.white, ...shadow},
     divider: {height: 1, marginHorizontal: space.m, backgroundColor: colors.line},
     following: {backgroundColor: colors.tint},
-    busy: {justifyContent: 'center', borderRadius: radius.pill, backgroundColor: colors.white}
+    busy: {
+        pointerEvents: 'none',
+        justifyContent: 'center',
+        borderRadius: radius.pill,
+        backgroundColor: colors.white
+    }
 });
 
 export default MapControls;

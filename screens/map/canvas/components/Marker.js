@@ -7,7 +7,8 @@ import {sessionShapes, targetShapes, watchSessionMarker} from '../../../../servi
 import useStream from '../hooks/useStream';
 import MarkerLayers from './MarkerLayers';
 
-const selectCourse = state => (state.settings.lastMode === 'move' ? selectShownBearing(state) : null);
+const selectCourse = state =>
+    state.settings.lastMode === 'move' ? selectShownBearing(state) : null;
 
 /** The target or a session's position and trail: the only part of the map that a tick renders. */
 const Marker = ({camera, live}) => {

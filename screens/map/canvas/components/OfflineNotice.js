@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {colors, Icon, radius, shadow, space, Text} from '../../../components';
 
 const OfflineNotice = ({online, brief}) => (
-    <View pointerEvents="none" role="alert" aria-live="polite" style={styles.notice}>
+    <View role="alert" aria-live="polite" style={styles.notice}>
         <Icon name="cloud-off-outline" size={18} />
         <View style={styles.words}>
             <Text size="caption" weight="semiBold" maxFontSizeMultiplier={brief ? 1.3 : 0}>

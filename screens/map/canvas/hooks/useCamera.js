@@ -1,4 +1,4 @@
-import {useEffect, useRef, useState} from 'react';
+import {useCallback, useEffect, useRef, useState} from 'react';
 import {useSelector, useStore} from 'react-redux';
 import {selectSessionIsLive} from '../../../../reducers/session_reducer';
 import {createCamera} from '../../../../services/map';
@@ -33,12 +33,21 @@ const useCamera = ({top, right, bottom, left}) => {
         camera.setPadding(toPadding({top, right, bottom, left}));
     }, [camera, top, right, bottom, left]);
 
-    useEffect(() => {
+    const showFocus = useCallback(() => {
         const focus = selectFocus(store.getState());
         if (focus) {
             camera.show(focus);
         }
-    }, [camera, store, targetsChosen, moveMode]);
+    }, [camera, store]);
+
+    useEffect(showFocus, [showFocus, targetsChosen]);
+
+    // Move mode's taller panel could cover the heading arrow.
+    useEffect(() => {
+        if (moveMode) {
+            showFocus();
+        }
+    }, [showFocus, moveMode]);
 
     useEffect(() => {
         if (!live) {
@@ -47,13 +56,12 @@ const useCamera = ({top, right, bottom, left}) => {
         camera.follow(selectFocus(store.getState()));
         return () => {
             // The marker goes back to the target, and a camera that followed it goes along.
-            const {lastTarget} = store.getState().settings;
-            if (camera.following$.value && lastTarget) {
-                camera.show(lastTarget);
+            if (camera.following$.value) {
+                showFocus();
             }
             camera.stopFollowing();
         };
-    }, [camera, store, live]);
+    }, [camera, store, showFocus, live]);
 
     return {camera, cameraRef};
 };

@@ -1,7 +1,11 @@
 import {useEffect, useRef} from 'react';
 import {usePanGesture} from 'react-native-gesture-handler';
 import {useDispatch, useSelector, useStore} from 'react-redux';
-import {headingDragged, headingReleased, selectShownBearing} from '../../../../reducers/map_reducer';
+import {
+    headingDragged,
+    headingReleased,
+    selectShownBearing
+} from '../../../../reducers/map_reducer';
 import {settingsChanged} from '../../../../reducers/settings_reducer';
 import {bearingToOffset, offsetToBearing} from '../../../../services/map';
 import {normalizeBearing} from '../../../../utils/motion';

@@ -21,7 +21,9 @@ const useMyPosition = camera => {
                 setLocating(false);
             },
             error: () => {
-                dispatch(messageShown('Your position was not found. Try again, outdoors if you can.'));
+                dispatch(
+                    messageShown('Your position was not found. Try again, outdoors if you can.')
+                );
                 setLocating(false);
             }
         });

@@ -15,7 +15,8 @@ const firstState = url => ({url, load: 0, outcome: 'loading', failing: false, re
 const reload = state => ({...state, load: state.load + 1, outcome: 'loading'});
 
 const CHANGES = {
-    addressChanged: (state, url) => (url === state.url ? state : {...reload(state), url, retries: 0}),
+    addressChanged: (state, url) =>
+        url === state.url ? state : {...reload(state), url, retries: 0},
     tileFailed: (state, sourceId) =>
         sourceId === sourceIdOf(state) && state.outcome !== 'failed'
             ? {...state, outcome: 'failed', failing: true}
