@@ -7,7 +7,9 @@ import {
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useEffect} from 'react';
 import {useSelector} from 'react-redux';
+import {BookmarksSheet, RenameBookmarkSheet, SaveBookmarkSheet} from '../screens/bookmarks';
 import {colors} from '../screens/components';
+import {CoordinatesSheet} from '../screens/coordinates';
 import MapScreen from '../screens/map/MapScreen';
 import AboutScreen from '../screens/settings/AboutScreen';
 import SettingsScreen from '../screens/settings/SettingsScreen';
@@ -52,6 +54,10 @@ const AppRoutes = () => {
                 )}
                 <Stack.Group screenOptions={sheetOptions}>
                     <Stack.Screen name="SetupCheck" component={SetupCheckSheet} />
+                    <Stack.Screen name="Coordinates" component={CoordinatesSheet} />
+                    <Stack.Screen name="Bookmarks" component={BookmarksSheet} />
+                    <Stack.Screen name="SaveBookmark" component={SaveBookmarkSheet} />
+                    <Stack.Screen name="RenameBookmark" component={RenameBookmarkSheet} />
                 </Stack.Group>
             </Stack.Navigator>
         </NavigationContainer>

@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
+import {BookmarkChips, StorageNotice} from '../bookmarks';
 import {colors, IconButton, radius, shadow, space} from '../components';
 import {MapCanvas} from './canvas';
 import SetupBanner from './components/SetupBanner';
@@ -27,7 +28,8 @@ const MapScreen = ({navigation}) => {
                         />
                     </View>
                     {isIdle && <SetupBanner style={styles.notice} />}
-                    {/* <StorageNotice style={styles.notice} />, and <BookmarkChips /> when idle */}
+                    <StorageNotice style={styles.notice} />
+                    {isIdle && <BookmarkChips />}
                 </View>
                 <View style={[styles.panel, layout.panelStyle]} onLayout={layout.onPanelLayout}>
                     <MapPanel isCramped={layout.isCramped} />

@@ -1,0 +1,45 @@
+import {ScrollView, StyleSheet} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
+import {targetChosen} from '../../reducers/settings_reducer';
+import {isAtPoint} from '../../utils/bookmarks';
+import {Chip, space} from '../components';
+
+const BookmarkChips = () => {
+    const dispatch = useDispatch();
+    const bookmarks = useSelector(state => state.bookmarks);
+    const target = useSelector(state => state.settings.lastTarget);
+    if (bookmarks.length === 0) {
+        return null;
+    }
+    return (
+        <ScrollView
+            horizontal
+            testID="bookmark-chips"
+            showsHorizontalScrollIndicator={false}
+            keyboardShouldPersistTaps="handled"
+            style={styles.row}
+            contentContainerStyle={styles.chips}>
+            {bookmarks.map(bookmark => (
+                <Chip
+                    key={bookmark.slot}
+                    floating
+                    icon="bookmark"
+                    label={bookmark.label}
+                    selected={isAtPoint(bookmark, target)}
+                    accessibilityHint="Makes this bookmark the target"
+                    style={styles.chip}
+                    onPress={() => dispatch(targetChosen(bookmark))}
+                />
+            ))}
+        </ScrollView>
+    );
+};
+
+const styles = StyleSheet.create({
+    // No wider than its chips, so that the map beside them still takes taps.
+    row: {flexGrow: 0, flexShrink: 0, alignSelf: 'flex-start', maxWidth: '100%'},
+    chips: {gap: space.s, paddingHorizontal: space.m, paddingVertical: 2},
+    chip: {maxWidth: 200}
+});
+
+export default BookmarkChips;

@@ -1,0 +1,84 @@
+import {useIsFocused} from '@react-navigation/native';
+import {View} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
+import {bookmarkDeleted, bookmarkMoved} from '../../reducers/bookmarks_reducer';
+import {targetChosen} from '../../reducers/settings_reducer';
+import {selectStorageIsReady} from '../../reducers/storage_reducer';
+import {SLOTS, bookmarkIn} from '../../utils/bookmarks';
+import {Button, Sheet, Text, useConfirm} from '../components';
+import SlotRow from './components/SlotRow';
+import useConfirmOverwrite from './hooks/useConfirmOverwrite';
+import StorageNotice from './StorageNotice';
+
+const BookmarksSheet = ({navigation}) => {
+    const dispatch = useDispatch();
+    const confirm = useConfirm();
+    const confirmOverwrite = useConfirmOverwrite();
+    const isOnTop = useIsFocused();
+    const isLoaded = useSelector(selectStorageIsReady);
+    const bookmarks = useSelector(state => state.bookmarks);
+    const target = useSelector(state => state.settings.lastTarget);
+
+    const actions = {
+        choose: bookmark => {
+            dispatch(targetChosen(bookmark));
+            navigation.goBack();
+        },
+        saveTarget: slot => navigation.navigate('SaveBookmark', {point: target, slot}),
+        rename: ({slot, label}) => navigation.navigate('RenameBookmark', {slot, label}),
+        overwrite: async bookmark => {
+            if (await confirmOverwrite(bookmark, target)) {
+                dispatch(bookmarkMoved({slot: bookmark.slot, point: target}));
+            }
+        },
+        remove: async ({slot, label}) => {
+            const question = {
+                title: 'Delete bookmark?',
+                message: `“${label}” will be removed from slot ${slot}.`,
+                action: 'Delete',
+                destructive: true
+            };
+            if (await confirm(question)) {
+                dispatch(bookmarkDeleted(slot));
+            }
+        }
+    };
+
+    // Steps aside for the sheets that it opens, so that two never show at once.
+    if (!isOnTop) {
+        return null;
+    }
+    return (
+        <Sheet title="Bookmarks">
+            <StorageNotice />
+            {isLoaded && (
+                <>
+                    <View>
+                        {SLOTS.map(slot => (
+                            <SlotRow
+                                key={slot}
+                                slot={slot}
+                                bookmark={bookmarkIn(bookmarks, slot)}
+                                target={target}
+                                actions={actions}
+                            />
+                        ))}
+                    </View>
+                    <Text size="caption" color="muted">
+                        {target
+                            ? 'You can also long-press the map to save a point.'
+                            : 'Long-press the map to save a point, or set a target first.'}
+                    </Text>
+                    <Button
+                        icon="bookmark-plus-outline"
+                        label="Save current target"
+                        disabled={!target}
+                        onPress={() => actions.saveTarget()}
+                    />
+                </>
+            )}
+        </Sheet>
+    );
+};
+
+export default BookmarksSheet;

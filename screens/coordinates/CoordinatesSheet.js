@@ -1,0 +1,53 @@
+import {useRef} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
+import {targetChosen} from '../../reducers/settings_reducer';
+import {Button, Sheet, space, useDiscardGuard} from '../components';
+import AxisField from './components/AxisField';
+import PasteField from './components/PasteField';
+import Reading from './components/Reading';
+import useCoordinateForm from './hooks/useCoordinateForm';
+
+const CoordinatesSheet = () => {
+    const dispatch = useDispatch();
+    const form = useCoordinateForm(useSelector(state => state.settings.lastTarget));
+    const leave = useDiscardGuard(form.isEdited, 'These coordinates are not the target yet.');
+    const longitudeField = useRef(null);
+
+    const setTarget = () => {
+        if (form.point) {
+            dispatch(targetChosen(form.point));
+            leave();
+        }
+    };
+
+    return (
+        <Sheet title="Coordinates">
+            <PasteField form={form} onSubmit={setTarget} />
+            <View style={styles.fields}>
+                <AxisField
+                    axis="latitude"
+                    form={form}
+                    returnKeyType="next"
+                    submitBehavior="submit"
+                    onSubmitEditing={() => longitudeField.current.focus()}
+                />
+                <AxisField
+                    ref={longitudeField}
+                    axis="longitude"
+                    form={form}
+                    returnKeyType="done"
+                    onSubmitEditing={setTarget}
+                />
+            </View>
+            <Reading form={form} />
+            <Button label="Set target" disabled={!form.point} onPress={setTarget} />
+        </Sheet>
+    );
+};
+
+const styles = StyleSheet.create({
+    fields: {flexDirection: 'row', flexWrap: 'wrap', gap: space.s}
+});
+
+export default CoordinatesSheet;

@@ -1,0 +1,42 @@
+import {useState} from 'react';
+import {StyleSheet, useWindowDimensions} from 'react-native';
+import {NumberField} from '../../components';
+
+const LABELS = {latitude: 'Latitude', longitude: 'Longitude'};
+const EXAMPLES = {latitude: '48.8584', longitude: '2.2945'};
+const MIN_WIDTH = 150;
+
+/** The 'latitude' or 'longitude' field of the form. */
+const AxisField = ({axis, form, ...props}) => {
+    const {fontScale} = useWindowDimensions();
+    const [isFocused, setIsFocused] = useState(false);
+    const text = form.texts[axis];
+    const isJustBegun = text === '' || (isFocused && /^[-−+]?[.,]?$/.test(text));
+    return (
+        <NumberField
+            signed
+            testID={`${axis}-field`}
+            label={LABELS[axis]}
+            signLabel={`Switch sign of ${axis}`}
+            placeholder={EXAMPLES[axis]}
+            value={text}
+            error={isJustBegun ? undefined : form.errors?.[axis]}
+            // The sign button's minus must not be selected, or the first digit would replace it.
+            selectTextOnFocus={text.length > 1}
+            onChangeText={next => form.type(axis, next)}
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => {
+                setIsFocused(false);
+                form.finishTyping(axis);
+            }}
+            style={[styles.field, {flexBasis: MIN_WIDTH * fontScale}]}
+            {...props}
+        />
+    );
+};
+
+const styles = StyleSheet.create({
+    field: {flexGrow: 1, flexShrink: 1}
+});
+
+export default AxisField;

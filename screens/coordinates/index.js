@@ -1,0 +1,1 @@
+export {default as CoordinatesSheet} from './CoordinatesSheet';
