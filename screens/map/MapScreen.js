@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {BookmarkChips, StorageNotice} from '../bookmarks';
 import {colors, IconButton, radius, shadow, space} from '../components';
+import {SearchBar, SearchResults, usePlaceSearch} from '../search';
 import {MapCanvas} from './canvas';
 import SetupBanner from './components/SetupBanner';
 import useMapLayout from './hooks/useMapLayout';
@@ -13,25 +14,37 @@ const MapScreen = ({navigation}) => {
     const isIdle = useSelector(state => state.session.state === 'idle');
     const layout = useMapLayout();
     const presses = useMapPresses();
+    const search = usePlaceSearch();
+    // The map keeps its clear area under the search, so that a chosen place is centred in it.
+    const onBarsLayout = event => !search.isOpen && layout.onBarsLayout(event);
+    const underSearch = search.isOpen && styles.hidden;
     return (
         <View style={styles.screen} onLayout={layout.onScreenLayout}>
             <MapCanvas clearArea={layout.clearArea} {...presses} />
-            <View style={[styles.column, layout.columnStyle]}>
-                <View style={[styles.bars, layout.barsStyle]} onLayout={layout.onBarsLayout}>
+            <View
+                collapsable={false}
+                style={[styles.column, layout.columnStyle, search.isOpen && styles.searching]}>
+                <View style={[styles.bars, layout.barsStyle]} onLayout={onBarsLayout}>
                     <View style={styles.topBar}>
-                        {/* {isIdle && <SearchBar search={search} />} */}
+                        {isIdle && <SearchBar search={search} style={styles.searchBar} />}
                         <IconButton
                             floating
                             icon="cog-outline"
                             label="Settings"
+                            style={underSearch}
                             onPress={() => navigation.navigate('Settings')}
                         />
                     </View>
-                    {isIdle && <SetupBanner style={styles.notice} />}
-                    <StorageNotice style={styles.notice} />
-                    {isIdle && <BookmarkChips />}
+                    <View style={[styles.bars, underSearch]}>
+                        {isIdle && <SetupBanner style={styles.notice} />}
+                        <StorageNotice style={styles.notice} />
+                        {isIdle && <BookmarkChips />}
+                    </View>
                 </View>
-                <View style={[styles.panel, layout.panelStyle]} onLayout={layout.onPanelLayout}>
+                {search.isOpen && <SearchResults search={search} style={styles.results} />}
+                <View
+                    style={[styles.panel, layout.panelStyle, underSearch]}
+                    onLayout={layout.onPanelLayout}>
                     <MapPanel isCramped={layout.isCramped} />
                 </View>
             </View>
@@ -52,6 +65,10 @@ const styles = StyleSheet.create({
         paddingHorizontal: space.m,
         pointerEvents: 'box-none'
     },
+    searchBar: {flex: 1},
+    searching: {backgroundColor: colors.page, pointerEvents: 'auto'},
+    results: {marginTop: space.s},
+    hidden: {display: 'none'},
     notice: {marginTop: space.s, marginHorizontal: space.m, ...shadow},
     panel: {
         flexShrink: 1,

@@ -2,10 +2,12 @@ import {Card, Page} from '../components';
 import ClearBookmarksRow from './components/ClearBookmarksRow';
 import SessionSettings from './components/SessionSettings';
 import SettingsRow from './components/SettingsRow';
+import {SourceSettings} from './sources';
 
 const SettingsScreen = ({navigation}) => (
     <Page title="Settings">
         <SessionSettings />
+        <SourceSettings />
         <Card flush title="Setup">
             <SettingsRow
                 icon="format-list-numbered"

@@ -1,8 +1,7 @@
 import {foldWords} from '../../../utils/fold';
 import {NUMBER_WIDTH, readField, readNumberAt, splitKey, toDegrees, WHOLE_NAME} from './format';
 
-const MOST_NAME_WORDS = 8;
-const MOST_REGION_WORDS = 8;
+const MOST_WORDS = 16;
 
 /** Fills `found`, up to `limit`, with the wanted cities that have a key starting with `start`. */
 const collect = (list, start, isWanted, found, limit) => {
@@ -35,28 +34,29 @@ const spellsLabels = (region, words, ending) => {
 /** The ways to read a query, likeliest first, as `{start, regionWords, ending}`. */
 const readingsOf = query => {
     const words = foldWords(query);
-    const wholeName = {start: words.join('') + WHOLE_NAME};
+    if (words.length === 0 || words.length > MOST_WORDS) {
+        return [];
+    }
     // A whole label comes before the start of one: "jackson mi" is Michigan before Mississippi.
-    const narrowed = (start, wordCount) =>
-        words.length - wordCount > MOST_REGION_WORDS
-            ? []
-            : [' ', ''].map(ending => ({start, regionWords: words.slice(wordCount), ending}));
+    const narrowed = (nameWords, mark) =>
+        [' ', ''].map(ending => ({
+            start: words.slice(0, nameWords).join('') + mark,
+            regionWords: words.slice(nameWords),
+            ending
+        }));
+    const exactNarrowed = fewestWords => {
+        const readings = [];
+        for (let nameWords = words.length - 1; nameWords >= fewestWords; nameWords--) {
+            readings.push(...narrowed(nameWords, WHOLE_NAME));
+        }
+        return readings;
+    };
 
-    const beforeComma = foldWords(query.split(/[,，、،(]/)[0]);
-    if (beforeComma.length > 0 && beforeComma.length < words.length) {
-        const name = beforeComma.join('');
-        return [
-            ...narrowed(name + WHOLE_NAME, beforeComma.length),
-            wholeName,
-            ...narrowed(name, beforeComma.length)
-        ];
-    }
-
-    const readings = [wholeName, {start: words.join('')}];
-    for (let count = Math.min(words.length - 1, MOST_NAME_WORDS); count > 0; count--) {
-        readings.push(...narrowed(words.slice(0, count).join('') + WHOLE_NAME, count));
-    }
-    return words.length > 0 ? readings : [];
+    const name = words.join('');
+    const beforeComma = foldWords(query.split(/[,，、،]/)[0]).length;
+    return beforeComma > 0 && beforeComma < words.length
+        ? [{start: name + WHOLE_NAME}, ...exactNarrowed(beforeComma), ...narrowed(beforeComma, '')]
+        : [{start: name + WHOLE_NAME}, {start: name}, ...exactNarrowed(1)];
 };
 
 const regionOf = (list, city) => list.regions[readField(list.records, city, 'region')];

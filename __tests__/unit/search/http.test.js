@@ -1,0 +1,219 @@
+import '../../support/phoneNetworking';
+import {gzipSync} from 'node:zlib';
+import axios from 'axios';
+import {filter, firstValueFrom, Subject} from 'rxjs';
+import {DEFAULT_SETTINGS, settingsChanged} from '../../../reducers/settings_reducer';
+import {
+    checkGeocoderAddress,
+    checkTileAddress,
+    liveResults,
+    searchPlaces
+} from '../../../services/search';
+import {store} from '../../../store';
+import {answer, collection, feature, place, withServers} from '../../support/geocoderServer';
+
+const MEGABYTE = 1024 * 1024;
+const serve = withServers();
+const sleep = ms => new Promise(resolve => setTimeout(resolve, ms));
+const names = suggestions => suggestions.map(({name}) => name);
+
+const useServers = async (...replies) => {
+    const servers = await Promise.all(replies.map(serve));
+    const [primaryGeocoderUrl, secondaryGeocoderUrl = null] = servers.map(({address}) => address);
+    store.dispatch(
+        settingsChanged({...DEFAULT_SETTINGS, primaryGeocoderUrl, secondaryGeocoderUrl})
+    );
+    return servers;
+};
+
+const hang = () => {};
+const trickle = response => {
+    const timer = setInterval(() => response.write(' '), 50);
+    response.on('close', () => clearInterval(timer));
+};
+const resetMidway = response => response.write('{"features":[', () => response.destroy());
+const padded = size => collection(feature({name: 'Padded'})).padEnd(size);
+const zipped = body => response =>
+    response.writeHead(200, {'Content-Encoding': 'gzip'}).end(gzipSync(body));
+
+describe.each([
+    ['reset at once', response => response.destroy(), 'unreachable', /could not be reached/],
+    ['reset midway', resetMidway, 'unreachable', /could not be reached/],
+    ['400', answer(400, '{"message":"Unknown parameter"}'), 'failed', /400: “Unknown parameter”/],
+    ['403', answer(403, ''), 'refused', /refused access \(403\)/],
+    ['429', answer(429, '<html>Slow down</html>'), 'refused', /too many requests/],
+    ['500 in GeoJSON', answer(500, collection()), 'failed', /error 500/],
+    ['HTML', answer(200, '<!doctype html><p>Sign in'), 'malformed', /a web page/],
+    ['bodiless', answer(200, ''), 'malformed', /an empty reply/],
+    ['cut short', answer(200, '{"features":[{'), 'malformed', /not GeoJSON/],
+    ['oversized', answer(200, padded(2 * MEGABYTE + 1)), 'oversized', /over 2 MB/],
+    ['oversized once unzipped', zipped(padded(3 * MEGABYTE)), 'oversized', /over 2 MB/]
+])('a reply that is %s', (_, reply, code, cause) => {
+    test('field report: names its own cause and leaves the matching cities', async () => {
+        await useServers(reply);
+        const error = await searchPlaces('lisbon').catch(thrown => thrown);
+        expect(error).toMatchObject({code, message: expect.stringMatching(cause)});
+        expect(error.suggestions[0]).toMatchObject({name: 'Lisbon', source: 'fallback'});
+    });
+
+    test('gives way to the secondary address', async () => {
+        await useServers(reply, place('Second'));
+        expect(await searchPlaces('lisbon')).toMatchObject([{name: 'Second', source: 'fallback'}]);
+    });
+});
+
+test('field report: an empty list is an answer, and nothing else is asked', async () => {
+    const [, secondary] = await useServers(answer(200, collection()), place('Second'));
+    expect(await searchPlaces('lisbon')).toEqual([]);
+    expect(secondary.requests).toEqual([]);
+});
+
+test('a reply of exactly 2 MB is read', async () => {
+    await useServers(answer(200, padded(2 * MEGABYTE)));
+    expect(names(await searchPlaces('lisbon'))).toEqual(['Padded']);
+});
+
+test('an endless reply is cut off soon after 2 MB', async () => {
+    let sent = 0;
+    const flood = response => {
+        sent += 65536;
+        response.write(' '.repeat(65536), error => error || setImmediate(flood, response));
+    };
+    const [server] = await useServers(flood);
+    await expect(searchPlaces('lisbon')).rejects.toMatchObject({code: 'oversized'});
+    await server.requests[0].closed;
+    expect(sent).toBeLessThan(8 * MEGABYTE);
+});
+
+test('after 5 s a hanging or trickling reply is dropped, and one that took 4 s is used', async () => {
+    const replies = {hang, trickle, slow: response => setTimeout(place('First'), 4000, response)};
+    const [primary] = await useServers(
+        (response, text) => replies[text](response),
+        place('Second')
+    );
+    const alone = await serve(trickle);
+    const started = Date.now();
+    const [cause, ...results] = await Promise.all([
+        checkGeocoderAddress(alone.address).catch(error => error),
+        ...Object.keys(replies).map(text => searchPlaces(text))
+    ]);
+    expect(results.map(names)).toEqual([['Second'], ['Second'], ['First']]);
+    expect(cause).toMatchObject({code: 'timeout', message: expect.stringMatching(/within 5 s/)});
+    expect(Date.now() - started).toBeGreaterThan(4900);
+    await Promise.all(primary.requests.map(({closed}) => closed));
+});
+
+test('when both addresses fail, both causes are given', async () => {
+    await useServers(answer(429, ''), answer(500, ''));
+    await expect(searchPlaces('lisbon')).rejects.toThrow(/429.*500/);
+});
+
+test('cancelling closes the connection and does not turn to the secondary', async () => {
+    const controller = new AbortController();
+    const [primary, secondary] = await useServers(() => controller.abort(), place('Second'));
+    await expect(searchPlaces('lisbon', controller.signal)).rejects.toThrow(/cancelled/);
+    await primary.requests[0].closed;
+    expect(secondary.requests).toEqual([]);
+});
+
+test('replies that arrive out of order leave the newer one showing', async () => {
+    const inputs$ = new Subject();
+    let answerOlder;
+    await useServers((response, text) => {
+        if (text === 'older') {
+            answerOlder = () => place(text)(response);
+            inputs$.next({text: 'newer', isSubmitted: true});
+        } else {
+            place(text)(response);
+        }
+    });
+    const shown = [];
+    const settled$ = new Subject();
+    const subscription = liveResults(inputs$, searchPlaces).subscribe(results => {
+        shown.push(...names(results.suggestions));
+        settled$.next(results);
+    });
+    inputs$.next({text: 'older', isSubmitted: true});
+    await firstValueFrom(settled$.pipe(filter(({isBusy}) => !isBusy)));
+    answerOlder();
+    await sleep(100);
+    subscription.unsubscribe();
+    expect(shown).toEqual(['newer']);
+});
+
+test.each([
+    'fish & chips',
+    'pier #39',
+    '100% cafe %41',
+    `"rick's" café`,
+    'a+b=c?d/e $& {query}',
+    '🗼 東京タワー 👨‍👩‍👧'
+])('%s arrives intact, as the only parameter', async text => {
+    const [server] = await useServers(place('Found'));
+    await searchPlaces(text);
+    expect([...new URL(server.requests[0].url, server.origin).searchParams]).toEqual([['q', text]]);
+});
+
+test('text over 200 characters and coordinates are never sent', async () => {
+    const [server] = await useServers(place('Found'));
+    for (const text of ['x'.repeat(201), '48.8584, 2.2945', '48.85', 'x'.repeat(200)]) {
+        await searchPlaces(text);
+    }
+    expect(server.requests.map(({text}) => text)).toEqual(['x'.repeat(200)]);
+});
+
+test('a search carries the language and none of the cookies that the phone holds', async () => {
+    const [server] = await useServers(response =>
+        place('Found')(response.setHeader('Set-Cookie', 'visitor=1'))
+    );
+    await axios.get(server.origin);
+    await axios.get(server.origin);
+    await searchPlaces('lisbon');
+    const [, plainRequest, search] = server.requests.map(({headers}) => headers);
+    expect(plainRequest.cookie).toBe('visitor=1');
+    expect(search.cookie).toBeUndefined();
+    expect(search['accept-language']).toMatch(/^[a-z]{2,3}(-\w+)*$/);
+});
+
+test('the last 30 answers come from memory, and a failure does not', async () => {
+    let reply = answer(500, '');
+    const [server] = await useServers(response => reply(response));
+    await expect(searchPlaces('lisbon')).rejects.toThrow('500');
+    reply = place('Found');
+    await searchPlaces('lisbon');
+    expect(names(await searchPlaces(' lisbon '))).toEqual(['Found']);
+    expect(server.requests).toHaveLength(2);
+
+    for (let number = 0; number < 30; number++) {
+        await searchPlaces(`street ${number}`);
+    }
+    await searchPlaces('lisbon');
+    expect(server.requests).toHaveLength(33);
+});
+
+describe('testing a tile address', () => {
+    const tileWith = layer =>
+        Buffer.from(`\x1a\x10\x78\x02\n${String.fromCharCode(layer.length)}${layer}`);
+    const check = async reply => {
+        const server = await serve(reply);
+        const address = `${server.origin}/{z}/{x}/{y}.mvt`;
+        return {server, said: await checkTileAddress(address).catch(({message}) => message)};
+    };
+
+    test('asks for the world tile in the name of the app', async () => {
+        const {server, said} = await check(zipped(tileWith('ocean')));
+        expect(said).toBe('127.0.0.1 sent a Shortbread tile of 1 KB.');
+        expect(server.requests).toMatchObject([
+            {url: '/0/0/0.mvt', headers: {'user-agent': expect.stringMatching(/^MockLocation/)}}
+        ]);
+    });
+
+    test.each([
+        [answer(200, tileWith('water')), /no Shortbread layers/],
+        [answer(200, '<html>'), /not a vector tile/],
+        [answer(404, ''), /error 404/],
+        [answer(200, Buffer.alloc(9 * MEGABYTE)), /over 8 MB/]
+    ])('says what was wrong (%#)', async (reply, cause) => {
+        expect((await check(reply)).said).toMatch(cause);
+    });
+});

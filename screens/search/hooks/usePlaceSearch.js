@@ -1,0 +1,75 @@
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, useRef, useState} from 'react';
+import {BackHandler} from 'react-native';
+import {useDispatch} from 'react-redux';
+import {BehaviorSubject} from 'rxjs';
+import {targetChosen} from '../../../reducers/settings_reducer';
+import {liveResults, NO_RESULTS, searchPlaces} from '../../../services/search';
+
+/** The state that SearchBar and SearchResults share. */
+const usePlaceSearch = () => {
+    const dispatch = useDispatch();
+    const fieldRef = useRef(null);
+    const [inputs$] = useState(() => new BehaviorSubject({text: ''}));
+    const [text, setText] = useState('');
+    const [isOpen, setIsOpen] = useState(false);
+    const [results, setResults] = useState(NO_RESULTS);
+
+    const type = useCallback(
+        typed => {
+            setText(typed);
+            inputs$.next({text: typed});
+        },
+        [inputs$]
+    );
+
+    const close = useCallback(() => {
+        fieldRef.current?.blur();
+        type('');
+        setIsOpen(false);
+    }, [type]);
+
+    // Only while Map is in front: Back is then ours, and a return from Settings searches afresh.
+    useFocusEffect(
+        useCallback(() => {
+            if (!isOpen) {
+                setResults(NO_RESULTS);
+                return;
+            }
+            const subscription = liveResults(inputs$, searchPlaces).subscribe(setResults);
+            const back = BackHandler.addEventListener('hardwareBackPress', () => {
+                close();
+                return true;
+            });
+            return () => {
+                subscription.unsubscribe();
+                back.remove();
+            };
+        }, [isOpen, inputs$, close])
+    );
+
+    const choose = ({latitude, longitude}) => {
+        dispatch(targetChosen({latitude, longitude}));
+        close();
+    };
+    const searchNow = () => inputs$.next({text, isSubmitted: true});
+
+    return {
+        fieldRef,
+        text,
+        isOpen,
+        results,
+        type,
+        close,
+        choose,
+        retry: searchNow,
+        open: () => setIsOpen(true),
+        submit: () => (results.query.point ? choose(results.query.point) : searchNow()),
+        clear: () => {
+            type('');
+            fieldRef.current?.focus();
+        }
+    };
+};
+
+export default usePlaceSearch;

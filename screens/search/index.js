@@ -1,0 +1,3 @@
+export {default as SearchBar} from './SearchBar';
+export {default as SearchResults} from './SearchResults';
+export {default as usePlaceSearch} from './hooks/usePlaceSearch';

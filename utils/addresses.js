@@ -1,0 +1,73 @@
+const MAX_LENGTH = 2000;
+const PLACEHOLDER = /(?:\{|%7B)\s*([a-z]+)\s*(?:\}|%7D)/gi;
+const INVISIBLE = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+const WRAPPERS = /^[\s"'<`“]+|[\s"'>`”]+$/g;
+
+// Strict on purpose: a host that parsers could read in two ways would get round the checks below.
+const PARTS =
+    /^(?:(https?):\/\/)?((?:[a-z0-9_-]+\.)*[a-z0-9_-]+\.?|\[[0-9a-f:]+\])(?::(\d{1,5}))?([/?].*)?$/i;
+const LOOPBACK = /^(localhost|127(\.(25[0-5]|2[0-4]\d|1?\d?\d)){3}|\[::1\])$/;
+const PUBLIC_NOMINATIM = /(^|\.)nominatim\.(openstreetmap|osm)\.org\.?$/;
+const PICTURE_TILES = /\.(png|jpe?g|webp|avif)(\?|$)/i;
+
+export const hostOf = address => PARTS.exec(address)?.[2].toLowerCase() ?? '';
+
+const listed = names => names.map(name => `{${name}}`).join(', ');
+
+const placeholderError = (path, needed) => {
+    const found = path.match(/\{[^{}]*\}|[{}]/g) ?? [];
+    const unknown = found.find(placeholder => !needed.includes(placeholder.slice(1, -1)));
+    const missing = needed.filter(name => !found.includes(`{${name}}`));
+    if (missing.length > 0) {
+        return `The address needs ${listed(missing)} after the host name`;
+    }
+    return unknown && `The app cannot fill in ${unknown}, only ${listed(needed)}`;
+};
+
+const readAddress = (text, placeholders) => {
+    if (text.length > MAX_LENGTH) {
+        return {error: `An address can have ${MAX_LENGTH} characters at most`};
+    }
+    const clean = text
+        .replace(INVISIBLE, '')
+        .replace(WRAPPERS, '')
+        .replace(PLACEHOLDER, (_, name) => `{${name.toLowerCase()}}`);
+    if (clean === '') {
+        return {address: null};
+    }
+    if (/[\s\\#]/.test(clean)) {
+        return {error: 'An address cannot hold spaces, # or \\'};
+    }
+    const [, scheme, typedHost, port, path = ''] = PARTS.exec(clean) ?? [];
+    if (!typedHost || Number(port) > 65535) {
+        return {error: 'Enter an address that starts with https:// and a host name'};
+    }
+    const host = typedHost.toLowerCase();
+    if (PUBLIC_NOMINATIM.test(host)) {
+        return {
+            error: 'OpenStreetMap’s public Nominatim bans search as you type. Use another server'
+        };
+    }
+    const isLoopback = LOOPBACK.test(host);
+    const protocol = scheme?.toLowerCase() ?? (isLoopback ? 'http' : 'https');
+    if (protocol === 'http' && !isLoopback) {
+        return {error: 'Use https://. Plain http:// works only for localhost'};
+    }
+    const error = placeholderError(path, placeholders);
+    return error ? {error} : {address: `${protocol}://${host}${port ? `:${port}` : ''}${path}`};
+};
+
+/** `{address}`, which is null for blank text, or `{error}`. */
+export const readGeocoderAddress = text => readAddress(text, ['query']);
+
+/** `{address}`, which is null for blank text, or `{error}`. */
+export const readTileAddress = text => {
+    const result = readAddress(text, ['z', 'x', 'y']);
+    return result.address && PICTURE_TILES.test(result.address)
+        ? {error: 'These are picture tiles. The map needs Shortbread vector tiles'}
+        : result;
+};
+
+/** The address with each `{name}` replaced by its value, which stays plain text. */
+export const fillAddress = (address, values) =>
+    address.replace(/\{([a-z]+)\}/g, (_, name) => encodeURIComponent(values[name]));
