@@ -1,0 +1,90 @@
+package harness;
+
+import com.facebook.react.bridge.WritableNativeArray;
+import com.facebook.react.bridge.WritableNativeMap;
+import java.util.ArrayList;
+import java.util.HashMap;
+import java.util.LinkedHashMap;
+import java.util.List;
+import java.util.Map;
+import java.util.StringJoiner;
+
+/** The JSON that the tests and this process exchange. {"number": "NaN"} carries what JSON cannot. */
+public final class Json {
+    private final String text;
+    private int at;
+
+    private Json(String text) { this.text = text; }
+
+    static Object read(String text) { return new Json(text).value(); }
+
+    public static Map<String, Object> object(Object... keysAndValues) {
+        Map<String, Object> map = new LinkedHashMap<>();
+        for (int i = 0; i < keysAndValues.length; i += 2) map.put((String) keysAndValues[i], keysAndValues[i + 1]);
+        return map;
+    }
+
+    public static String write(Object value) {
+        if (value == null || value instanceof Boolean || value instanceof Number) return String.valueOf(value);
+        if (value instanceof WritableNativeMap) return ((WritableNativeMap) value).json;
+        if (value instanceof WritableNativeArray) return ((WritableNativeArray) value).json;
+        if (value instanceof String) return quote((String) value);
+        if (value instanceof List) {
+            StringJoiner items = new StringJoiner(",", "[", "]");
+            ((List<?>) value).forEach(item -> items.add(write(item)));
+            return items.toString();
+        }
+        StringJoiner entries = new StringJoiner(",", "{", "}");
+        ((Map<?, ?>) value).forEach((key, item) -> entries.add(write(key) + ":" + write(item)));
+        return entries.toString();
+    }
+
+    private static String quote(String text) {
+        StringBuilder quoted = new StringBuilder("\"");
+        for (char c : text.toCharArray()) {
+            if (c < ' ' || c > '~' || c == '"' || c == '\\') quoted.append(String.format("\\u%04x", (int) c));
+            else quoted.append(c);
+        }
+        return quoted.append('"').toString();
+    }
+
+    private boolean skip(String token) {
+        boolean found = text.startsWith(token, at);
+        if (found) at += token.length();
+        return found;
+    }
+
+    private Object value() {
+        if (skip("null")) return null;
+        if (skip("true")) return true;
+        if (skip("false")) return false;
+        if (skip("\"")) return string();
+        if (skip("[")) {
+            List<Object> list = new ArrayList<>();
+            for (; !skip("]"); skip(",")) list.add(value());
+            return list;
+        }
+        if (skip("{")) {
+            Map<String, Object> map = new HashMap<>();
+            for (; !skip("}"); skip(",")) {
+                String key = (String) value();
+                skip(":");
+                map.put(key, value());
+            }
+            return map.containsKey("number") ? Double.valueOf((String) map.get("number")) : map;
+        }
+        int start = at;
+        while (",]}".indexOf(text.charAt(at)) < 0) at++;
+        return Double.valueOf(text.substring(start, at));
+    }
+
+    private String string() {
+        StringBuilder read = new StringBuilder();
+        while (!skip("\"")) {
+            if (skip("\\u")) read.append((char) Integer.parseInt(text.substring(at, at += 4), 16));
+            else if (skip("\\")) read.append("\"\\\b\f\n\r\t".charAt("\"\\bfnrt".indexOf(text.charAt(at++))));
+            else read.append(text.charAt(at++));
+        }
+        return read.toString();
+    }
+}
