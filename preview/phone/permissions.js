@@ -10,24 +10,27 @@ export const PERMISSIONS = {
     }
 };
 
-// As on Android, only a request can tell blocked from denied.
-const check = name => (switches[name] === true ? RESULTS.GRANTED : RESULTS.DENIED);
+const isGranted = (name, permission) =>
+    switches[name] === true ||
+    (switches[name] === 'approximate' && permission === PERMISSIONS.ANDROID.ACCESS_COARSE_LOCATION);
 
-const request = name => {
-    if (switches[name] === 'blocked') {
-        return RESULTS.BLOCKED;
+// As on Android, only a request can tell blocked from denied.
+const check = (name, permission) =>
+    isGranted(name, permission) ? RESULTS.GRANTED : RESULTS.DENIED;
+
+const request = (name, permission) => {
+    if (switches[name] === false) {
+        setSwitches({[name]: true});
     }
-    setSwitches({[name]: true});
-    return RESULTS.GRANTED;
+    return isGranted(name, permission) ? RESULTS.GRANTED : RESULTS.BLOCKED;
 };
 
-const forEach = (permissions, status) =>
-    Object.fromEntries(permissions.map(permission => [permission, status]));
+const forLocation = ask => async permissions =>
+    Object.fromEntries(permissions.map(each => [each, ask('locationPermission', each)]));
 
-export const checkMultiple = async permissions => forEach(permissions, check('locationPermission'));
+export const checkMultiple = forLocation(check);
 
-export const requestMultiple = async permissions =>
-    forEach(permissions, request('locationPermission'));
+export const requestMultiple = forLocation(request);
 
 export const checkNotifications = async () => ({status: check('notificationPermission')});
 

@@ -1,6 +1,6 @@
 import {Subject} from 'rxjs';
 
-/** What a person can change in the phone's settings. A permission may also be 'blocked'. */
+/** The phone's settings. A permission may also be 'blocked', and location 'approximate'. */
 export const switches = {
     mockAppSelected: true,
     locationPermission: true,

@@ -1,0 +1,147 @@
+// Guards what a JDK and our own doubles would otherwise let through.
+import {execFileSync} from 'child_process';
+import fs from 'fs';
+import path from 'path';
+import {ERROR_MESSAGES, WARNING_MESSAGES} from '../../utils/sessionMessages';
+import {BUILD, filesIn, MAIN, ROOT} from '../support/compileJava';
+
+const javap = (flags, folder) =>
+    execFileSync('javap', [...flags, ...filesIn(path.join(BUILD, folder), '.class')], {
+        encoding: 'utf8',
+        maxBuffer: Infinity
+    });
+
+const all = (text, pattern) => [...text.matchAll(pattern)].map(([, ...groups]) => groups);
+
+describe("the app's Java", () => {
+    // Each is in Android 7. A JDK has many more, even with --release 8: java.time, for one.
+    const JAVA_ALLOWED = {
+        'lang/Boolean': 'valueOf',
+        'lang/Class': 'getName',
+        'lang/Double': 'valueOf',
+        'lang/Enum': '<init> valueOf',
+        'lang/IllegalArgumentException': '<init>',
+        'lang/Integer': 'valueOf',
+        'lang/Long': 'valueOf',
+        'lang/Math': 'max',
+        'lang/Object': '<init> getClass',
+        'lang/RuntimeException': 'toString',
+        'lang/String': 'equals format replace toLowerCase',
+        'lang/StringBuilder': '<init> append toString',
+        // Android's build tools rewrite lambdas into classes.
+        'lang/invoke/LambdaMetafactory': 'metafactory',
+        'util/ArrayDeque': '<init> addAll getFirst getLast isEmpty removeFirst size',
+        'util/ArrayList': '<init>',
+        'util/Arrays': 'asList',
+        'util/Collections': 'singletonMap',
+        'util/HashMap': '<init>',
+        'util/Iterator': 'hasNext next',
+        'util/List': 'add clear contains iterator remove',
+        'util/Locale': 'US getDefault',
+        'util/Map': 'put',
+        'util/Objects': 'requireNonNull',
+        'util/concurrent/ExecutorService': 'execute',
+        'util/concurrent/Executors': 'newFixedThreadPool',
+        'util/concurrent/atomic/AtomicBoolean': '<init> get getAndSet'
+    };
+    const references = all(
+        javap(['-p', '-v'], 'app'),
+        / (Field|Method|InterfaceMethod)ref .*\/\/ ([\w/$]+)\."?([\w<>$]+)/g
+    ).map(([kind, owner, member]) => ({kind, owner, member}));
+    const describeAll = found => [...new Set(found.map(({owner, member}) => `${owner}.${member}`))];
+
+    test('uses only the allowed parts of java.*', () => {
+        const used = references.filter(({owner}) => owner.startsWith('java/'));
+        const isAllowed = ({owner, member}) =>
+            JAVA_ALLOWED[owner.replace('java/', '')]?.split(' ').includes(member);
+        expect(used.length).toBeGreaterThan(50);
+        expect(describeAll(used.filter(reference => !isAllowed(reference)))).toEqual([]);
+    });
+
+    test('touches neither the harness nor the fields that only the doubles have', () => {
+        const foreign = references.filter(
+            ({kind, owner}) =>
+                !/^(java|org\/mocklocationtesting)\//.test(owner) &&
+                (kind === 'Field' || !/^(android|com\/facebook\/react)\//.test(owner))
+        );
+        expect(describeAll(foreign)).toEqual(['android/os/Build$VERSION.SDK_INT']);
+    });
+
+    test('reports no code that the user has no words for', () => {
+        const source = fs.readFileSync(
+            path.join(MAIN, 'java/org/mocklocationtesting/mock/SessionPlayer.java'),
+            'utf8'
+        );
+        const codes = all(source, /"([a-z]+(?:_[a-z]+)+|revoked)"/g).flat();
+        expect(codes.length).toBeGreaterThan(8);
+        expect(codes.filter(code => !ERROR_MESSAGES[code] && !WARNING_MESSAGES[code])).toEqual([]);
+    });
+});
+
+describe('the React Native doubles', () => {
+    const REAL = path.join(ROOT, 'node_modules/react-native/ReactAndroid/src/main/java');
+    const INHERITS = {
+        ReactApplicationContext: 'ReactContext',
+        ReactContextBaseJavaModule: 'BaseJavaModule'
+    };
+    const FROM_KOTLIN = {
+        Any: 'Object',
+        Boolean: 'boolean',
+        Double: 'double',
+        Int: 'int',
+        Unit: 'void'
+    };
+
+    const withoutGenerics = text =>
+        /<[^<>]*>/.test(text) ? withoutGenerics(text.replace(/<[^<>]*>/g, '')) : text;
+    const simple = type => {
+        const name = type.trim().replace(/^.*\.|\?/g, '');
+        return FROM_KOTLIN[name] ?? name;
+    };
+    const signature = (name, parameters, typeOf, returns = 'void') => {
+        const types = parameters.split(',').filter(each => each.trim());
+        return `${simple(returns)} ${simple(name)}(${types.map(each => simple(typeOf(each)))})`;
+    };
+    const kotlinType = parameter => parameter.split(':').at(-1).split('=')[0];
+    const javaType = parameter => parameter.trim().split(/\s+/).at(-2);
+
+    const realSignatures = className => {
+        const file = ['.kt', '.java']
+            .map(ending => path.join(REAL, className.replace(/\./g, '/') + ending))
+            .find(fs.existsSync);
+        const source = withoutGenerics(
+            fs.readFileSync(file, 'utf8').replace(/\/\*[^]*?\*\/|\/\/.*|@[\w:]+(\("\w+"\))?/g, '')
+        );
+        const name = simple(className);
+        return [
+            ...all(source, /fun (\w+)\(([^)]*)\)(?:: (\w+))?/g).map(
+                ([method, parameters, returns]) =>
+                    signature(method, parameters, kotlinType, returns)
+            ),
+            ...all(source, /(?:constructor|class \w+)\(([^)]*)\)/g).map(([parameters]) =>
+                signature(name, parameters, kotlinType)
+            ),
+            ...(file.endsWith('.java')
+                ? all(source, /(\w+) (\w+)\(([^():.]*\w \w+|)\) ?[{;]/g).map(
+                      ([returns, method, parameters]) =>
+                          signature(method, parameters, javaType, returns)
+                  )
+                : []),
+            ...(INHERITS[name] ? realSignatures(className.replace(name, INHERITS[name])) : [])
+        ];
+    };
+
+    const doubles = all(
+        withoutGenerics(javap(['-protected'], 'doubles/com/facebook')),
+        /(?:class|interface) ([\w.]+)[^{]*\{([^}]*)\}/g
+    );
+
+    test.each(doubles)('%s declares only what the real one does', (className, body) => {
+        const ours = all(body, /([\w.]+) ([\w.]+)\((.*)\);/g)
+            .map(([returns, name, parameters]) =>
+                signature(name, parameters, type => type, name === className ? 'void' : returns)
+            )
+            .filter(each => each !== `void ${simple(className)}()`);
+        expect(realSignatures(className)).toEqual(expect.arrayContaining(ours));
+    });
+});

@@ -1,0 +1,162 @@
+// The notification, the settings pages, permission requests and the Geocoder, on the real Java.
+import {API_LEVELS, expectClean, setUpJavaPhone} from './support/javaPhone';
+import {fixedAt, moving, SYDNEY} from './support/journeys';
+
+const phone = setUpJavaPhone();
+const APP_PAGE = {
+    action: 'android.settings.APPLICATION_DETAILS_SETTINGS',
+    data: 'package:org.mocklocationtesting'
+};
+const NOTIFICATIONS_PAGE = {
+    action: 'android.settings.APP_NOTIFICATION_SETTINGS',
+    extras: {'android.provider.extra.APP_PACKAGE': 'org.mocklocationtesting'}
+};
+const openedPages = async () => (await phone.inspect()).openedPages;
+
+describe('the notification', () => {
+    test('fault 22: swiped away, or with its channel blocked, it does not end the session', async () => {
+        await phone.start(moving());
+        await phone.does('swipeNotification');
+        await phone.advance(2000);
+        expect((await phone.notification()).actions).toEqual(['Pause', 'Stop']);
+
+        await phone.android({channelBlocked: true});
+        await phone.advance(2000);
+        expect(await phone.fixes()).toHaveLength(5);
+        expect(phone.app.session.warnings).toEqual(['notification_hidden']);
+        await phone.stop();
+        await expectClean(phone);
+    });
+
+    test('ends up right after more presses than Android shows in a second', async () => {
+        await phone.start(fixedAt());
+        for (let count = 0; count < 4; count++) {
+            await phone.pause();
+            await phone.resume();
+        }
+        expect((await phone.notification()).title).toBe('Mock location paused');
+        await phone.advance(1000);
+        expect((await phone.notification()).title).toBe('Mock location active');
+    });
+
+    test.each(['de-DE', 'ar-EG', 'fa-IR', 'tr-TR'])(
+        'fault 30: coordinates and states read the same in %s',
+        async locale => {
+            await phone.does('setLocale', locale);
+            await phone.start(fixedAt(SYDNEY));
+            expect((await phone.notification()).text).toBe('-33.856784, 151.215297');
+            expect(phone.app.session.state).toBe('running');
+        }
+    );
+});
+
+describe('settings pages', () => {
+    test.each(API_LEVELS)('each opens on API %i', async api => {
+        await phone.boot(api);
+        for (const page of ['developer', 'about', 'location', 'app', 'notifications']) {
+            expect(await phone.app.openSettingsPage(page)).toBe(true);
+        }
+        expect(await openedPages()).toMatchObject([
+            {action: 'android.settings.APPLICATION_DEVELOPMENT_SETTINGS'},
+            {action: 'android.settings.DEVICE_INFO_SETTINGS'},
+            {action: 'android.settings.LOCATION_SOURCE_SETTINGS'},
+            APP_PAGE,
+            api >= 26 ? NOTIFICATIONS_PAGE : APP_PAGE
+        ]);
+    });
+
+    test.each(['android.content.ActivityNotFoundException', 'java.lang.SecurityException'])(
+        'fault 32: developer options that throw %s give way to the main settings, and block nothing',
+        async exception => {
+            const failures = {
+                'startActivity android.settings.APPLICATION_DEVELOPMENT_SETTINGS': exception
+            };
+            await phone.android({failures});
+            expect(await phone.app.openSettingsPage('developer')).toBe(true);
+            expect(await openedPages()).toMatchObject([{action: 'android.settings.SETTINGS'}]);
+
+            await phone.android({
+                failures: {...failures, 'startActivity android.settings.SETTINGS': exception}
+            });
+            expect(await phone.app.openSettingsPage('developer')).toBe(false);
+            await phone.start(fixedAt());
+            expect(phone.app.session.state).toBe('running');
+        }
+    );
+
+    test('Location switched in quick settings is noticed when the app regains the focus', async () => {
+        await phone.android({locationOn: false});
+        phone.app.AppState.regainFocus();
+        await phone.settle();
+        expect(phone.app.setup.locationOn).toBe(false);
+    });
+
+    test.each([
+        ['locationPermission', 'requestLocationPermission', APP_PAGE],
+        ['notificationPermission', 'requestNotificationPermission', NOTIFICATIONS_PAGE]
+    ])(
+        '%s is asked for, and after "don\'t ask again" its page opens',
+        async (name, request, page) => {
+            await phone.set({[name]: false});
+            expect(await phone.app[request]()).toBe(true);
+            expect(await openedPages()).toEqual([]);
+
+            await phone.set({[name]: 'blocked'});
+            expect(await phone.app[request]()).toBe(false);
+            expect(await openedPages()).toMatchObject([page]);
+        }
+    );
+});
+
+describe('the Geocoder', () => {
+    const TOWER = {
+        featureName: '5',
+        thoroughfare: 'Avenue Anatole France',
+        subThoroughfare: null,
+        locality: 'Paris',
+        adminArea: 'Île-de-France',
+        countryName: 'France',
+        addressLine: '5 Av. Anatole France, 75007 Paris, France',
+        latitude: 48.8584,
+        longitude: 2.2945
+    };
+    const ask = text => phone.app.geocode(text, 3).catch(({code}) => code);
+    const queries = async () => (await phone.inspect()).geocoderQueries;
+
+    test('gets the text intact, and an address without a position is skipped', async () => {
+        const text = 'tour "Eiffel" & 東京 🗼\n\\';
+        await phone.android({geocoderAnswer: [{featureName: 'Nowhere'}, TOWER]});
+        expect(await ask(text)).toEqual([TOWER]);
+        expect(await queries()).toEqual([text]);
+        await expectClean(phone);
+    });
+
+    test.each([
+        ['null', {geocoderAnswer: null}, []],
+        ['absent', {geocoderPresent: false}, 'geocoder_absent'],
+        ['failing', {online: false}, 'geocoder_failed']
+    ])('fault 31: a Geocoder that is %s gives one outcome at once', async (_, fields, outcome) => {
+        await phone.android(fields);
+        expect(await ask('paris')).toEqual(outcome);
+        await expectClean(phone);
+    });
+
+    test('fault 31: a silent one times out at 5 s, stalls no session, and its late answers are dropped', async () => {
+        await phone.start(fixedAt());
+        await phone.android({geocoderHangs: true, geocoderAnswer: [TOWER]});
+        const outcomes = [];
+        ['a', 'b', 'c', 'd', 'queued'].forEach(text => ask(text).then(code => outcomes.push(code)));
+        while ((await queries()).length < 4) {
+            await phone.settle();
+        }
+        await phone.advance(4999);
+        expect(outcomes).toEqual([]);
+        await phone.advance(1);
+        expect(outcomes).toEqual(Array(5).fill('geocoder_timeout'));
+        expect(await phone.fixes()).toHaveLength(6);
+
+        await phone.android({geocoderHangs: false});
+        expect(await ask('next')).toEqual([TOWER]);
+        expect(await queries()).not.toContain('queued');
+    });
+});

@@ -1,0 +1,110 @@
+import {startJvm} from './jvm';
+import {launchApp} from './launchApp';
+import {connectReactNative, createDatabase} from './reactNative';
+import {userActions} from './userActions';
+
+export const API_LEVELS = [24, 29, 31, 34, 36];
+export const MOCK_OP = {allowed: 0, ignored: 1, errored: 2, default: 3};
+const SLICE_MS = 60000;
+
+export const providersAt = api => (api >= 31 ? ['gps', 'network', 'fused'] : ['gps', 'network']);
+
+const toAndroid = ({mockAppSelected, notificationPermission, locationOn, online}) => ({
+    ...(mockAppSelected !== undefined && {
+        mockOp: mockAppSelected ? MOCK_OP.allowed : MOCK_OP.errored
+    }),
+    ...(notificationPermission !== undefined && {
+        notificationsEnabled: notificationPermission === true
+    }),
+    locationOn,
+    online
+});
+
+/**
+ * The app's JavaScript on the real Java, with a new phone for each test. It has the interface of
+ * the preview's `window.phone`, and through `does` and `android` all that harness.Main offers.
+ */
+export const setUpJavaPhone = (defaultApi = 36) => {
+    let jvm;
+    let switches;
+
+    const phone = {
+        settle: () => jvm.settle(),
+
+        async does(...command) {
+            const reply = await jvm.send(...command);
+            await jvm.settle();
+            return reply;
+        },
+        /** Sets fields of harness.Phone behind the app's back. */
+        android: fields => phone.does('set', fields),
+        inspect: () => phone.does('inspect'),
+
+        async boot(api) {
+            switches = {};
+            phone.database = createDatabase();
+            await phone.does('newPhone', api);
+            await phone.launch();
+        },
+        /** Starts the process if it is dead, and loads JavaScript afresh. */
+        async launch() {
+            await phone.android({appVisible: true});
+            const reactNative = await connectReactNative(jvm);
+            phone.app = launchApp({reactNative, database: phone.database, switches});
+            await jvm.settle();
+        },
+        async showApp(visible) {
+            await phone.android({appVisible: visible});
+            phone.app.AppState.setCurrent(visible ? 'active' : 'background');
+            await jvm.settle();
+        },
+        /** Holds back all that is sent to JavaScript. Returns the way to let it through. */
+        freezeJavaScript() {
+            const deliver = jvm.onMessage;
+            const held = [];
+            jvm.onMessage = message => held.push(message);
+            return () => {
+                jvm.onMessage = deliver;
+                held.forEach(deliver);
+                return jvm.settle();
+            };
+        },
+
+        async set(values) {
+            await phone.showApp(false);
+            phone.app.setSwitches(Object.assign(switches, values));
+            await phone.android(toAndroid(values));
+            await phone.showApp(true);
+        },
+        async advance(ms) {
+            for (let left = ms; left > 0; left -= SLICE_MS) {
+                await phone.does('run', Math.min(left, SLICE_MS));
+            }
+        },
+        fixes: (provider = 'gps', from = 0) => phone.does('fixes', provider, from),
+        providers: async () => (await phone.inspect()).providers,
+        notification: async () => (await phone.inspect()).notification,
+        press: label => phone.does('press', label),
+        tapNotification: () => phone.does('tapNotification')
+    };
+
+    beforeAll(() => {
+        jvm = startJvm();
+    });
+    beforeEach(() => phone.boot(defaultApi));
+    afterAll(() => jvm.close());
+    return Object.assign(phone, userActions(phone));
+};
+
+export const CLEAN = {
+    providers: [],
+    notification: null,
+    serviceRunning: false,
+    wakeLock: false,
+    opWatchers: 0,
+    pendingTasks: 0,
+    marker: false
+};
+
+export const expectClean = async (phone, except = {}) =>
+    expect(await phone.inspect()).toMatchObject({...CLEAN, ...except});

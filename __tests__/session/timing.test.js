@@ -1,0 +1,192 @@
+// Clocks, stalls and long runs, judged on the fixes that the providers received from the real Java.
+import {expectClean, setUpJavaPhone} from './support/javaPhone';
+import {
+    betweenEach,
+    fixedAt,
+    formulaTrack,
+    largest,
+    metresBetween,
+    metresCovered,
+    MINUTE,
+    moving,
+    msBetween,
+    SYDNEY,
+    WALKING_STEP_M,
+    worstStepError
+} from './support/journeys';
+
+const phone = setUpJavaPhone();
+
+const msBetweenArrivals = (one, next) => next.receivedAt - one.receivedAt;
+
+test.each([500, 1000, 5000])(
+    'field report: with late ticks, 60 s of walking at %i ms is still 83.3 m at 5 km/h',
+    async intervalMs => {
+        await phone.android({maxLateMs: 400, workMs: 3});
+        await phone.start(moving({intervalMs}));
+        await phone.advance(MINUTE + 450);
+
+        const fixes = await phone.fixes();
+        expect(fixes).toHaveLength(MINUTE / intervalMs + 1);
+        expect(new Set(betweenEach(fixes, msBetweenArrivals)).size).toBeGreaterThan(5);
+        expect(metresCovered(fixes)).toBeCloseTo(83.333, 2);
+        expect(new Set(betweenEach(fixes, msBetween))).toEqual(new Set([intervalMs]));
+    }
+);
+
+test('the work of a tick does not delay the next one', async () => {
+    await phone.android({workMs: 30});
+    await phone.start(moving({intervalMs: 500}));
+    await phone.advance(MINUTE);
+    expect(new Set(betweenEach(await phone.fixes(), msBetweenArrivals))).toEqual(new Set([500]));
+});
+
+test('over 24 hours of late ticks and stalls, each fix is within 1 cm of the formula and memory is flat', async () => {
+    const settings = moving({from: {latitude: -33.86, longitude: 151.21}, kmh: 200, bearing: 63.5});
+    const expected = formulaTrack(settings);
+    const plannedAhead = [];
+    await phone.android({maxLateMs: 700, workMs: 3});
+    await phone.start(settings);
+    await phone.showApp(false);
+    phone.app.snapshots$.subscribe(({current, lastPlanned}) =>
+        plannedAhead.push(lastPlanned.index - current.index)
+    );
+    for (let quarter = 0; quarter < 96; quarter++) {
+        const stallMs = (quarter * 7919) % MINUTE;
+        await phone.does('stall', stallMs);
+        await phone.advance(15 * MINUTE - stallMs);
+    }
+
+    const fixes = await phone.fixes();
+    const tickOf = fix => Math.floor((fix.receivedAt - fixes[0].receivedAt) / 1000);
+    expect(tickOf(fixes.at(-1))).toBeGreaterThanOrEqual(24 * 3600 - 1);
+    expect(fixes.length).toBeGreaterThan(23 * 3600);
+    expect(fixes.at(-1).longitude).toBeLessThan(0);
+    expect(largest(fixes.map(fix => metresBetween(fix, expected(tickOf(fix)))))).toBeLessThan(0.01);
+    expect(largest(plannedAhead)).toBeLessThanOrEqual(1800 + 120);
+}, 180000);
+
+test('the service keeps no point that it has passed', async () => {
+    await phone.android({keepFixes: false});
+    await phone.start(moving({intervalMs: 500}));
+    await phone.showApp(false);
+    await phone.advance(30 * MINUTE);
+    const early = await phone.does('heapBytes');
+    await phone.advance(240 * MINUTE);
+    // Kept, these 28,800 points would take about a megabyte.
+    expect((await phone.does('heapBytes')) - early).toBeLessThan(200000);
+});
+
+test('field report: with JavaScript frozen for 20 minutes no fix is missed and the buttons work', async () => {
+    await phone.start(moving({intervalMs: 500}));
+    await phone.advance(45 * MINUTE);
+    const thaw = phone.freezeJavaScript();
+    await phone.advance(20 * MINUTE);
+    await phone.press('Pause');
+    await phone.advance(5000);
+    expect((await phone.notification()).title).toBe('Mock location paused');
+    await phone.press('Resume');
+    await phone.advance(5000);
+    await phone.press('Stop');
+    await expectClean(phone);
+
+    const fixes = await phone.fixes();
+    expect(fixes).toHaveLength(65 * 120 + 10 + 1);
+    expect(worstStepError(fixes, WALKING_STEP_M / 2)).toBeLessThan(1e-6);
+    await thaw();
+    expect(phone.app.session.state).toBe('idle');
+    await expectClean(phone);
+});
+
+test('a track that runs dry holds its last point at speed 0, then goes on without a jump', async () => {
+    await phone.start(moving());
+    const thaw = phone.freezeJavaScript();
+    await phone.advance(40 * MINUTE);
+    const held = await phone.fixes();
+    expect(held).toHaveLength(40 * 60 + 1);
+    expect(held.findIndex(fix => fix.speed === 0)).toBeGreaterThan(30 * 60);
+    expect(held.at(-1)).toMatchObject({speed: 0, longitude: held.at(-2).longitude});
+    expect((await phone.notification()).text).toMatch(/Holding still/);
+
+    const extend = jest.spyOn(phone.app.NativeModules.MockLocation, 'extend');
+    await thaw();
+    expect(extend.mock.calls.length).toBeLessThan(20);
+    expect(phone.app.session.warnings).toEqual(['track_dry']);
+    await phone.advance(10000);
+    expect(worstStepError(await phone.fixes('gps', held.length - 1), WALKING_STEP_M)).toBeLessThan(
+        1e-6
+    );
+    expect(phone.app.session.warnings).toEqual([]);
+    expect(phone.app.session.distanceM).toBeCloseTo(metresCovered(await phone.fixes()), 1);
+});
+
+test('fault 25: setting the wall clock changes the time stamps and nothing else', async () => {
+    await phone.start(moving());
+    await phone.advance(30000);
+    await phone.android({wallClockAtBoot: 1e12});
+    await phone.advance(30000);
+
+    const fixes = await phone.fixes();
+    expect(fixes.at(-1).time).toBe(1e12 + fixes.at(-1).receivedAt);
+    expect(betweenEach(fixes, msBetweenArrivals)).toEqual(Array(60).fill(1000));
+    expect(metresCovered(fixes)).toBeCloseTo(83.333, 2);
+    expect(phone.app.session.elapsedMs).toBe(MINUTE);
+});
+
+test('fault 26: ticks go on through 30 minutes with the screen off', async () => {
+    await phone.start(fixedAt());
+    await phone.showApp(false);
+    await phone.android({screenOff: true});
+    await phone.advance(30 * MINUTE);
+    expect(await phone.fixes()).toHaveLength(30 * 60 + 1);
+});
+
+test('fault 26, field report: after a stall of 60 s comes the one point that is due, and no burst', async () => {
+    await phone.start(moving());
+    await phone.does('stall', MINUTE + 200);
+    await phone.advance(1800);
+
+    const fixes = await phone.fixes();
+    expect(betweenEach(fixes, msBetweenArrivals)).toEqual([MINUTE + 200, 800, 1000]);
+    expect(metresCovered(fixes)).toBeCloseTo(62 * WALKING_STEP_M, 4);
+    expect(phone.app.session.distanceM).toBeCloseTo(metresCovered(fixes), 4);
+});
+
+test('fault 27: a pause of eight hours lets the phone sleep, and adds no distance or time', async () => {
+    await phone.start(moving());
+    await phone.advance(30000);
+    await phone.pause();
+    expect((await phone.inspect()).wakeLock).toBe(false);
+    await phone.android({screenOff: true});
+    await phone.does('run', 8 * 60 * MINUTE);
+    await phone.press('Resume');
+    await phone.advance(30000);
+
+    expect(metresCovered(await phone.fixes())).toBeCloseTo(83.333, 2);
+    expect(phone.app.session.elapsedMs).toBe(MINUTE);
+});
+
+test('a tick writes nothing to storage, and the notification changes every 2 s at most', async () => {
+    await phone.start(moving({intervalMs: 500}));
+    const before = await phone.inspect();
+    const {writes} = phone.database;
+    await phone.advance(MINUTE);
+    await new Promise(resolve => setTimeout(resolve, 50));
+
+    expect(phone.database.writes).toBe(writes);
+    expect(await phone.inspect()).toMatchObject({
+        diskWrites: before.diskWrites,
+        notificationPosts: before.notificationPosts + 30
+    });
+});
+
+test('field report: 1,000 starts and stops each send their own target and leave nothing', async () => {
+    await phone.boot(29);
+    const targets = Array.from({length: 1000}, (_, at) => ({...SYDNEY, latitude: at / 100}));
+    for (const target of targets) {
+        await phone.start(fixedAt(target));
+        await phone.stop();
+    }
+    expect(await phone.fixes()).toMatchObject(targets);
+    await expectClean(phone);
+});
