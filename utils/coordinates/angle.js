@@ -1,12 +1,5 @@
 import {refuse} from './refusals';
 
-// Shapes of one angle; tokens.js has the alphabet.
-const MINUTES = '(?:[im][ifpsm]?|[fp])';
-/** An angle that is clear without a compass point: its degrees are marked, or it is one number. */
-export const MARKED_ANGLE = `(?:D${MINUTES}|im[ifps]?|[ifpDF])`;
-/** Beside a compass point, "48 51 30" and "48:51:30" are angles too. */
-export const ANY_ANGLE = `(?:[iD]${MINUTES}|[ifpDFc])`;
-
 /** About 6 m: two spellings of one point may differ by this much through rounding. */
 export const ROUNDING_DEGREES = 0.00006;
 
@@ -45,7 +38,10 @@ export const readAngle = tokens => {
     };
 };
 
-/** A finding from two angles. Without letters or labels, the first is the latitude. */
+/**
+ * A finding, `{latitude, longitude, slack}`, or a refusal. `slack` is how far another spelling of
+ * the same point may lie. Without letters or labels, the first angle is the latitude.
+ */
 export const pairAngles = (first, second) => {
     const refusal = [first, second].find(angle => angle.error);
     if (refusal) {
@@ -61,3 +57,8 @@ export const pairAngles = (first, second) => {
         slack: Math.max(north.slack, east.slack)
     };
 };
+
+export const reverse = finding =>
+    finding.error
+        ? finding
+        : {...finding, latitude: finding.longitude, longitude: finding.latitude};

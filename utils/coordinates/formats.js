@@ -7,10 +7,15 @@ const NUMBER = '([+-]?(?:\\d{1,12}(?:\\.\\d{0,20})?|\\.\\d{1,20})(?:e[+-]?\\d{1,
 const GAP = '\\s{0,80}';
 
 // WKT, GeoJSON and KML all put the longitude first.
-const GEOMETRY_POINTS = [
-    `\\bPOINT${GAP}(?:(?:ZM?|M)${GAP})?\\(${GAP}${NUMBER}\\s{1,80}${NUMBER}[-+\\d.\\s]{0,80}\\)`,
-    `<coordinates>${GAP}${NUMBER},${GAP}${NUMBER}(?:,[-\\d.]{1,30})?${GAP}<`
-].map(source => new RegExp(source, 'gi'));
+const WKT_POINT = new RegExp(
+    `\\bPOINT${GAP}(?:(?:ZM?|M)${GAP})?\\(${GAP}${NUMBER}\\s{1,80}${NUMBER}(?:\\s[-+\\d.\\s]{0,80})?\\)`,
+    'gi'
+);
+const KML_POINT = new RegExp(
+    `<coordinates>${GAP}${NUMBER},${GAP}${NUMBER}(?:,[-\\d.]{1,30})?${GAP}<`,
+    'gi'
+);
+const GEOJSON_BOX = /bbox[^\]]{1,300}\]/g;
 const GEOJSON_POSITION = new RegExp(
     `coordinates\\\\?["']?${GAP}[:=]${GAP}[[(]${GAP}${NUMBER}${GAP},${GAP}${NUMBER}${GAP}[,\\])]`,
     'gi'
@@ -24,28 +29,39 @@ const OTHER_DATUM =
 const UTM_OR_MGRS =
     /^(?:UTM:? )?\d\d? ?[C-X] ?(?:(?:E ?)?\d{6}(?:\.\d+)? ?(?:m ?)?E?,? (?:N ?)?\d{6,7}|[A-Z]{2} ?\d{3,5} ?\d{3,5}$)/;
 
-const PLUS_CODE = /(?:^|[^\w+])([2-9CFGHJMPQRVWX0]{4,8}\+[2-9CFGHJMPQRVWX]{0,7})(?![\w+])/gi;
+const PLUS_CODE = /(?<![\w+.])[2-9CFGHJMPQRVWX0]{4,8}\+[2-9CFGHJMPQRVWX]{0,7}(?![\w+]|\.\d)/gi;
 const plusCodes = new OpenLocationCode();
-const plusCodesIn = text => [...text.matchAll(PLUS_CODE)].map(match => match[1]);
 
-const findPlusCodes = text =>
-    plusCodesIn(text)
-        .filter(code => plusCodes.isFull(code))
-        .map(code => plusCodes.decode(code))
-        .map(area => ({
-            latitude: area.latitudeCenter,
-            longitude: area.longitudeCenter,
-            slack: area.longitudeHi - area.longitudeCenter
-        }));
-
-const findGeometry = text => {
-    if (LINE_OR_AREA.test(text)) {
-        return [refuse('several_points')];
-    }
-    return [...GEOMETRY_POINTS, ...(GEOJSON_POINT.test(text) ? [GEOJSON_POSITION] : [])]
-        .flatMap(pattern => [...text.matchAll(pattern)])
-        .map(([, east, north]) => ({latitude: Number(north), longitude: Number(east), slack: 0}));
+/** The points of full Plus Codes, and the text that is left around them. */
+const findPlusCodes = text => {
+    const findings = [];
+    const rest = text.replace(PLUS_CODE, code => {
+        if (!plusCodes.isFull(code)) {
+            return code;
+        }
+        const {latitudeCenter, longitudeCenter, longitudeHi} = plusCodes.decode(code);
+        const slack = longitudeHi - longitudeCenter;
+        findings.push({latitude: latitudeCenter, longitude: longitudeCenter, slack});
+        return ' code ';
+    });
+    return {findings, rest};
 };
+
+/** The points of WKT, GeoJSON and KML, and the text that is left around them. */
+const findGeometry = text => {
+    const findings = LINE_OR_AREA.test(text) ? [refuse('several_points')] : [];
+    const take = (_, east, north) => {
+        findings.push({latitude: Number(north), longitude: Number(east), slack: 0});
+        return ' geometry ';
+    };
+    const rest = GEOJSON_POINT.test(text)
+        ? text.replace(GEOJSON_POSITION, take).replace(GEOJSON_BOX, '')
+        : text;
+    return {findings, rest: rest.replace(WKT_POINT, take).replace(KML_POINT, take)};
+};
+
+const MOST_ROWS = 20;
+const HEMISPHERE_CELL = /^ *(?:s|w|south|west) *$/i;
 
 const splitCells = (line, delimiter) =>
     line
@@ -65,7 +81,7 @@ const columnKindOf = heading =>
 const findTableRows = text => {
     const [header, ...rows] = text.split(/[\r\n]+/);
     const delimiter = ['\t', ';', '|', ','].find(mark => header.includes(mark));
-    if (!delimiter || /\d[.,]\d/.test(header)) {
+    if (!delimiter || rows.length === 0 || /(?:^|[^A-Za-z\d])\d/.test(header)) {
         return [];
     }
     const kinds = splitCells(header, delimiter).map(columnKindOf);
@@ -73,23 +89,27 @@ const findTableRows = text => {
     if (north < 0 || east < 0) {
         return [];
     }
-    if (north !== kinds.lastIndexOf('A') || east !== kinds.lastIndexOf('O')) {
+    const hasMoreColumns = north !== kinds.lastIndexOf('A') || east !== kinds.lastIndexOf('O');
+    if (hasMoreColumns || rows.length > MOST_ROWS) {
         return [refuse('several_points')];
     }
-    return rows
-        .map(row => (row.includes('°') ? row.split(delimiter) : splitCells(row, delimiter)))
-        .filter(cells => cells.length === kinds.length)
-        .flatMap(cells => findPairs(`lat ${cells[north]}; lon ${cells[east]}`));
+    return rows.flatMap(row => {
+        // Quotes beside degrees mark seconds, not the ends of a cell.
+        const cells = row.includes('°') ? row.split(delimiter) : splitCells(row, delimiter);
+        if (cells.some(cell => HEMISPHERE_CELL.test(cell))) {
+            return [refuse('one_letter')];
+        }
+        const fitsHeader = cells.length === kinds.length;
+        const findings = fitsHeader ? findPairs(`lat ${cells[north]}; lon ${cells[east]}`) : [];
+        return findings.length > 0 ? findings : findPairs(`${header}\n${row}`);
+    });
 };
 
 const findInDegrees = text => {
-    for (const find of [findGeometry, findTableRows]) {
-        const findings = find(text);
-        if (findings.length > 0) {
-            return findings;
-        }
-    }
-    return [...findPairs(text), ...findPlusCodes(text)];
+    const geometry = findGeometry(text);
+    const {findings: codes, rest} = findPlusCodes(geometry.rest);
+    const rows = findTableRows(rest);
+    return [...geometry.findings, ...codes, ...(rows.length > 0 ? rows : findPairs(rest))];
 };
 
 /** Every point in text that holds no link. */
@@ -100,4 +120,4 @@ export const findInText = text => {
 };
 
 export const hasShortPlusCode = text =>
-    plusCodesIn(text).some(code => plusCodes.isShort(code) && !code.endsWith('+'));
+    (text.match(PLUS_CODE) ?? []).some(code => plusCodes.isShort(code) && !code.endsWith('+'));

@@ -14,7 +14,7 @@ const REWRITES = [
     [/&#0?39;|&apos;|&prime;|[′‘’‛´`ʹʼʻ]/g, "'"],
     [/&quot;|&Prime;|[″“”„ʺ˝〃]/g, '"'],
     [/''|\\"/g, '"'],
-    [/&minus;|[˗⁻₋➖─]|ー(?=\d)/g, '-'],
+    [/&minus;|[˗⁻₋➖─]|ー(?=\d)|\b(?:[Mm]inus|[Nn]egative) (?=\d)/g, '-'],
     [/&nbsp;/g, ' '],
     [/、/g, ','],
     [/ {2,}/g, ' '],
@@ -37,6 +37,8 @@ const REWRITES = [
 
     // What programs write.
     [/(lat|lon|lng)(?:g?itude)?_?E([67]) {0,2}[:=] {0,2}(-?\d{1,10})/gi, '$1 $3e-$2'],
+    [/(\.\d{1,20})[fd]\b/gi, '$1'],
+    [/\{\{coord\|[^}]{1,80}/gi, template => template.replace(/\|/g, ' ')],
     [/(lat|lon|lng|itude)_?\d(?= {0,2}[:=])/gi, '$1'],
     [/\bgeo fix\b|\bST_(?:Make)?Point\b|\bx ?[,/] ?y\b|l(?:on|ng|ong)lat/gi, ' lon lat '],
     [/latl(?:ong|on|ng)/gi, ' lat lon '],

@@ -1,162 +1,118 @@
-import {ANY_ANGLE, MARKED_ANGLE, pairAngles, readAngle} from './angle';
+import {readAngle, reverse} from './angle';
+import {findLabelled} from './labelled';
 import {refuse} from './refusals';
+import {ANY_ANGLE, MARKED_ANGLE, VALUE, around, blankOut, readSides, sidesOf} from './shapes';
 import {shapeOf, tokenize} from './tokens';
 
-// Patterns over the shape of a text; tokens.js has the alphabet.
-const VALUE = `(?:H${ANY_ANGLE}|${ANY_ANGLE}H|c|${MARKED_ANGLE}(?![ifpms]))`;
-const LABELLED = new RegExp(`[AO],?${VALUE}`, 'g');
-const LABELS_AFTER = new RegExp(`(${VALUE}[AO]),?(${VALUE}[AO])`, 'g');
-const LETTERED = new RegExp(
-    `(H${ANY_ANGLE})[,-]?(H${ANY_ANGLE})|(${ANY_ANGLE}H)[,-]?(${ANY_ANGLE}H)`,
+// Patterns over the shape of a text. tokens.js has the alphabet.
+const WHOLE_PAIR = new RegExp(`^(${MARKED_ANGLE}|c),?(${MARKED_ANGLE}|c)$`);
+const ONE_ANGLE = new RegExp(`^[AO]?${VALUE},?$`);
+const LETTERED_PAIR = new RegExp(
+    [
+        `(H${ANY_ANGLE})[,-]?(H${ANY_ANGLE})`,
+        `(${ANY_ANGLE}H)[,-]?(${ANY_ANGLE}H)`,
+        '([pF],H),([pF],H)'
+    ].join('|'),
     'g'
 );
-const WHOLE_PAIR = new RegExp(`^(${MARKED_ANGLE}|c),?(${MARKED_ANGLE}|c)$`);
 // Among other words, only numbers that could hardly be anything else count.
-const TELLING = '(?:Dm[s]?|[pF])';
-const TELLING_PAIR = new RegExp(`(${TELLING}),?(${TELLING})`, 'g');
-const ONE_ANGLE = new RegExp(`^[AO]?(?:${VALUE}),?$`);
+const PRECISE_PAIR = /(Dms?|[pF]),?(Dms?|[pF])/g;
+// What is left between the headings and separators at either end.
+const CORE = /^([,AO]*)([^,AO](?:.*[^,AO])?)?/;
 
-const CORE = /^[,AO]*([^,AO](?:.*[^,AO])?)/;
-const LIST_OF_NUMBERS = /\[\s*[-+\d.]+\s*,[-+\d.,\s]+\]|\bpoint ?\(|^[-\d.]+,[-\d.]+,[-\d.]+$/i;
+// Patterns over the text itself.
+const NO_FIXED_ORDER = /\[\s*[-+\d.]+\s*,[-+\d.,\s]+\]|\bpoint ?\(|^[-\d.]+,[-\d.]+,[-\d.]+$/i;
 const ONE_NUMBER_IN_BRACKETS = /\(\d{1,3}[.,]\d{1,20}\)/;
+const POSTCODE_OR_HOUSE = /^(?:\d{3,} \d+|\d+ \d{4,}|0\d+ \d+|\d+ 0\d+|\d+ ?(?:[/&]|and) ?\d+)$/;
 
-/** The tokens of the two angles that a pair pattern captured. */
-const sidesOf = (tokens, match) => {
-    const [first, second] = match.slice(1).filter(Boolean);
-    const end = match.index + match[0].length;
-    return [
-        tokens.slice(match.index, match.index + first.length),
-        tokens.slice(end - second.length, end)
-    ];
-};
-
-const readSides = sides => pairAngles(...sides.map(readAngle));
-
-const findLabelled = (tokens, shape) => {
-    const matches = [...shape.matchAll(LABELLED)];
-    const [latitudes, longitudes] = ['A', 'O'].map(label =>
-        matches
-            .filter(match => match[0][0] === label)
-            .map(match => readAngle(tokens.slice(match.index, match.index + match[0].length)))
-    );
-    if (latitudes.length === 0 || longitudes.length === 0) {
-        const after = [...shape.matchAll(LABELS_AFTER)];
-        return {matches: after, findings: after.map(match => readSides(sidesOf(tokens, match)))};
+/** The pair that is all the text says, or null. */
+const findWholePair = (tokens, shape, text) => {
+    const [, lead, core = ''] = CORE.exec(shape);
+    const match = WHOLE_PAIR.exec(core);
+    if (!match || POSTCODE_OR_HOUSE.test(text)) {
+        return null;
     }
-    const findings = [
-        ...latitudes.map(latitude => pairAngles(latitude, longitudes[0])),
-        ...longitudes.map(longitude => pairAngles(latitudes[0], longitude))
-    ];
-    const hasLooseDash = matches.some(match => /^-,?$/.test(around(shape, match).after));
-    return {matches, findings: hasLooseDash ? [refuse('unclear_dash')] : findings};
+    const sides = sidesOf(tokens.slice(lead.length), match);
+    const numbers = sides.flat();
+    const hasDecimals = ({kind, parts}) => kind === 'c' && parts.join().includes('.');
+    // "10:30 11:45" are times, and "48° 51.5" is a single angle.
+    const isTime = core.includes('c') && !numbers.every(hasDecimals);
+    const isOneAngle = ONE_ANGLE.test(core) && !sides[1][0].sign;
+    const isRunOn = numbers.length > 2 && !/,|^[Di].*D/.test(core);
+    return isTime || isOneAngle || isRunOn ? null : readSides(sides);
 };
-
-const around = (shape, {index, 0: {length}}) => ({
-    before: shape.slice(Math.max(0, index - 2), index),
-    after: shape.slice(index + length, index + length + 2)
-});
 
 const findLettered = (tokens, shape) => {
-    const core = CORE.exec(shape)?.[1];
-    // "50 S 100 W, Provo" is a street address.
-    const matches = [...shape.matchAll(LETTERED)].filter(
-        ([pair]) => pair === core || !/(^|[H,-])[ic]($|H|,)/.test(pair.replace(/c/g, 'F'))
+    const [, , core] = CORE.exec(shape);
+    // With plain whole numbers and more words, it is a street address: "50 S 100 W, Provo".
+    const matches = [...shape.matchAll(LETTERED_PAIR)].filter(
+        ([pair]) => pair === core || !/(?:^|[H,-])i(?:$|[H,])/.test(pair)
     );
     const findings = matches.map(match => {
         const sides = sidesOf(tokens, match);
-        const {before, after} = around(shape, match);
-        const leads = match[0][0] === 'H';
+        const {before, after} = around(match);
         // Unmarked minutes on one side only may be a stray number: "Stop 3 48.85N 2.29E".
         const isLopsided = /[iDm][ifp]/.test(match[0]) && sides[0].length !== sides[1].length;
-        const spills = leads ? /^[Hms]/.test(after) : /[iDFm]$|[Dm],$/.test(before);
-        return isLopsided || spills ? refuse('unclear_numbers') : readSides(sides);
+        const goesOn = match[0][0] === 'H' ? /^[Hms]/.test(after) : /[iDFm]$|[Dm],$/.test(before);
+        return isLopsided || goesOn ? refuse('unclear_numbers') : readSides(sides);
     });
     return {matches, findings};
 };
 
-const findTelling = (tokens, shape) => {
-    const matches = [...shape.matchAll(TELLING_PAIR)];
-    const findings = matches.map(match => {
-        const {before, after} = around(shape, match);
-        if (before.endsWith('-') || /^-($|[^ifp])/.test(after)) {
-            return refuse('unclear_dash');
-        }
-        if (before.endsWith('H') || /^H|^,H$/.test(after)) {
-            return refuse('one_letter');
-        }
-        const spills = /[fDms],?$/.test(before) || /^[ms]/.test(after);
-        if (spills || (/m$/.test(match[0]) && /^[ifp]/.test(after))) {
-            return refuse('unclear_numbers');
-        }
-        // A third precise number is an altitude, a time or half of the next point.
-        const isOddOneOut =
-            /^,?[pF]/.test(after) &&
-            !/^,?[pF],?[pF]/.test(shape.substr(match.index + match[0].length, 4));
-        return isOddOneOut ? refuse('unclear_numbers') : readSides(sidesOf(tokens, match));
-    });
-    return {matches, findings};
-};
-
-const findWholePair = (tokens, shape) => {
-    const core = CORE.exec(shape);
-    const match = core && WHOLE_PAIR.exec(core[1]);
-    if (!match) {
-        return null;
+const readPrecisePair = (tokens, match) => {
+    const {before, after} = around(match);
+    if (before.endsWith('-') || /^-(?![ifp])/.test(after)) {
+        return refuse('unclear_dash');
     }
-    const sides = sidesOf(tokens.slice(core[0].length - core[1].length), match);
-    const numbers = sides.flat();
-    const digits = numbers.map(({parts}) => parts.join(':'));
-    const isUnsigned = !numbers.some(({sign}) => sign);
-    // "114 55" and "010 01" are postcodes, "10:30 11:45" are times, "48° 51.5" is one angle.
-    const isPostcode = core[1] === 'ii' && isUnsigned && /^\d{3}|,\d{4}|\b0\d/.test(digits.join());
-    const isTimes = core[1].includes('c') && !/^c,?c$/.test(core[1]);
-    const isRoundTimes = core[1].includes('c') && !digits.every(text => text.includes('.'));
-    const isOneAngle = ONE_ANGLE.test(core[1]) && !sides[1][0].sign;
-    const isRunOn = !core[1].includes(',') && numbers.length > 2 && !/^[Di].*D/.test(core[1]);
-    return isPostcode || isTimes || isRoundTimes || isOneAngle || isRunOn ? null : readSides(sides);
+    if (before.endsWith('H') || /^H|^,H(?:,|$)/.test(after)) {
+        return refuse('one_letter');
+    }
+    const isPartOfMore =
+        /[fDms],?$/.test(before) ||
+        /^[ms]/.test(after) ||
+        (match[0].endsWith('m') && /^[ifp]/.test(after));
+    // A third precise number may be an altitude, or the first of them a time.
+    const hasOddOneOut = /^,?[pF](?!,?[pF])/.test(after);
+    return isPartOfMore || hasOddOneOut
+        ? refuse('unclear_numbers')
+        : readSides(sidesOf(tokens, match));
 };
 
-const blankOut = (shape, matches) => {
-    const kinds = shape.split('');
-    matches.forEach(match => kinds.fill('w', match.index, match.index + match[0].length));
-    return kinds.join('');
+const findPrecise = (tokens, shape) => {
+    const matches = [...shape.matchAll(PRECISE_PAIR)];
+    const hasRougherPair = matches.length > 0 && /[fp],?[fp]/.test(blankOut(shape, matches));
+    return hasRougherPair
+        ? [refuse('unclear_numbers')]
+        : matches.map(match => readPrecisePair(tokens, match));
 };
 
 /** Puts a pair without letters or labels in the order that the text around it gives. */
-const inStatedOrder = (finding, text, shape) => {
-    if (finding.error) {
-        return finding;
-    }
+const orderFrom = (text, shape) => {
     if (ONE_NUMBER_IN_BRACKETS.test(text)) {
-        return refuse('unclear_brackets');
+        return finding => (finding.error ? finding : refuse('unclear_brackets'));
     }
     const heading = /O,?A|A,?O/.exec(shape)?.[0];
-    if (heading?.startsWith('O')) {
-        return {...finding, latitude: finding.longitude, longitude: finding.latitude};
-    }
-    const mayBeReversed = /O(?:,?[ifpDF]|[w,]{1,20}A)/.test(shape) || LIST_OF_NUMBERS.test(text);
-    return {...finding, orderUnknown: !heading && mayBeReversed};
+    const orderUnknown =
+        !heading && (/O(?:,?[ifpDF]|[w,]{1,20}A)/.test(shape) || NO_FIXED_ORDER.test(text));
+    return heading?.startsWith('O') ? reverse : finding => ({...finding, orderUnknown});
 };
 
 /** Every point that the text spells out in numbers, and a refusal for each that is unclear. */
 export const findPairs = text => {
     const tokens = tokenize(text);
     const shape = shapeOf(tokens);
-    const whole = findWholePair(tokens, shape);
+    const whole = findWholePair(tokens, shape, text);
     if (whole) {
-        return [inStatedOrder(whole, text, shape)];
+        return [whole].map(orderFrom(text, shape));
     }
     const labelled = findLabelled(tokens, shape);
     const unlabelled = blankOut(shape, labelled.matches);
     const lettered = findLettered(tokens, unlabelled);
-    const telling = findTelling(tokens, blankOut(unlabelled, lettered.matches));
-    // Photo metadata can keep the hemisphere in a field of its own.
-    const hasLooseLetter =
-        /itude[ _]?ref/i.test(text) && labelled.matches.some(([value]) => !value.includes('H'));
+    const precise = findPrecise(tokens, blankOut(unlabelled, lettered.matches));
     return [
-        ...(hasLooseLetter ? [refuse('one_letter')] : labelled.findings),
+        ...labelled.findings,
         ...lettered.findings,
-        ...telling.findings.map(finding => inStatedOrder(finding, text, unlabelled))
+        ...precise.map(orderFrom(text, unlabelled))
     ];
 };
 
@@ -164,7 +120,7 @@ export const findPairs = text => {
 const NEAR_MISSES = [
     [/^[,AO]*\?[,ifp?]*$|^[ifp],\?$/, 'unclear_comma'],
     [/[fpFDms]-[fpFD]|^-[fpFD],?[fpFD]|[fpF],?[fpF]-|[AO]-[fpFD]/, 'unclear_dash'],
-    [/^H?[fpF]H?,?H?[fpF]H?$|^H?Dms?H?,?H?Dms?H?$|^iH?,iH?$/, 'one_letter'],
+    [/^(?=.*H)H?(?:[fpF]|Dms?)H?,?H?(?:[fpF]|Dms?)H?$/, 'one_letter'],
     [/^[AO]?H?(?:[fpF]|[iD]?m[ifps]?|D[ifp]?|i[ifp]{1,2}(?=H))H?,?$|^[AO]i$/, 'one_number'],
     [/[fpF],?[fpF]|Dm|[pF]H?w?,?w?[pF]|[AO][fp]|^[i,]*[fpFD][ifpFDms,H]*$/, 'unclear_numbers']
 ];

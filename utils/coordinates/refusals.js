@@ -14,7 +14,7 @@ const MESSAGES = {
         'Brackets around one number could mean that it is negative. Use a minus sign or remove them.',
     unclear_numbers:
         'It is unclear which numbers are the latitude and longitude. Enter only those.',
-    unclear_order: 'This form is written both latitude first and longitude first.',
+    unclear_order: 'Some programs write this form longitude first, so the order is unclear.',
     unclear_letter: 'O means east in some languages and west in others. Use E or W.',
     one_letter: 'Put N or S with the latitude and E or W with the longitude, or use signs only.',
     sign_and_letter: 'A sign and a compass letter disagree. Keep only one of them.',

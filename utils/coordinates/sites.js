@@ -1,3 +1,4 @@
+import {reverse} from './angle';
 import {findInText} from './formats';
 import {refuse} from './refusals';
 
@@ -11,12 +12,7 @@ const NUMBER = '(-?\\d{1,12}(?:\\.\\d{1,20})?)';
 // In the patterns below, % stands for a number.
 const pattern = source => new RegExp(source.replace(/%/g, NUMBER), 'g');
 
-const reversed = findings =>
-    findings.map(finding =>
-        finding.error
-            ? finding
-            : {...finding, latitude: finding.longitude, longitude: finding.latitude}
-    );
+const reversed = findings => findings.map(reverse);
 
 const numbersIn = (text, source) =>
     [...text.matchAll(pattern(source))].map(([, north, east]) => ({

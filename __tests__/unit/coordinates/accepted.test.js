@@ -58,6 +58,11 @@ describe('compass points, minutes and seconds', () => {
         '33,4372° Sur 70,6506° Oeste',
         '-33.4372° S, -70.6506° W',
         '33.4372S - 70.6506W',
+        '33.4372,S,70.6506,W',
+        'South latitude 33.4372 West longitude 70.6506',
+        '33.4372 south latitude, 70.6506 west longitude',
+        'minus 33.4372, minus 70.6506',
+        '{{Coord|33|26|13.92|S|70|39|2.16|W|display=title}}',
         '33°26.232′S 70°39.036′W',
         'S 33 26.232 W 070 39.036',
         "-33°26.232', -70°39.036'",
@@ -88,6 +93,7 @@ describe('labels, data formats and what programs print', () => {
         'lon/lat: 2.2945, 48.8584',
         'lat/lng: (48.8584,2.2945)',
         'Point.fromLngLat(2.2945, 48.8584)',
+        'LatLng(48.8584f, 2.2945f)',
         'ST_MakePoint(2.2945, 48.8584)',
         '{"x": 2.2945, "y": 48.8584}',
         '{"longitude":"2.2945","latitude":"48.8584","accuracy":5}',
@@ -97,6 +103,7 @@ describe('labels, data formats and what programs print', () => {
         '<Point><coordinates>2.2945,48.8584,0</coordinates></Point>',
         'SRID=4326;POINT Z (2.2945 48.8584 35)',
         '{"type":"Feature","geometry":{"coordinates":[\n  2.2945,\n  48.8584\n],"type":"Point"}}',
+        '{"bbox":[2.2933,48.8574,2.2956,48.8590],"geometry":{"type":"Point","coordinates":[2.2945,48.8584]}}',
         'adb emu geo fix 2.2945 48.8584 35',
         '01-06 10:15:02.123  812  812 D Gps: Location[gps 48.858400,2.294500 hAcc=5.0 mock]',
         'Location[fused 48,858400,2,294500 hAcc=20 et=+1h2m]',
@@ -109,6 +116,7 @@ describe('labels, data formats and what programs print', () => {
         'Eiffel Tower - 48.8584, 2.2945'
     ]);
     reads([48.8584375, 2.2944375], ['8fw4v75v+9q', 'Code: 8FW4V75V+9Q.']);
+    reads([-28.7999375, -153.6415625], ['53386925+29']);
 });
 
 describe('links', () => {

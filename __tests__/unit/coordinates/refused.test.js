@@ -28,6 +28,7 @@ const REFUSED = {
         'Km 12.5 Carretera Norte',
         'Long Beach 90802',
         '10:30 11:45',
+        '12/3',
         '+33 1 44 11 23 23',
         'Av. Paulista, 1.578',
         '4B.8584, 2.2945',
@@ -51,6 +52,7 @@ const REFUSED = {
         '12.3456, 48.8584, 2.2945',
         '48.85, 2.2945, 35.125',
         'Stop 3 48.85N 2.29E',
+        '40.6892, -74.0445 to 40.7, -74.1',
         'Gate E 48.85 N 2.29 E',
         'from 10.30, 11.45 on'
     ],
@@ -59,6 +61,9 @@ const REFUSED = {
     one_letter: [
         '40.6892, 74.0445 W',
         '48.8584 N, 2.2945 N',
+        'Lat 33.8568 LS Lon 151.2153 BT',
+        '{"lat":33.8568,"latDir":"S","lon":151.2153,"lonDir":"E"}',
+        'lat,lon,ns,ew\n33.8568,151.2153,S,E',
         'lat 2.29 E lon 48.85 N',
         'GPSLatitudeRef: S\nGPSLatitude: 33.8568\nGPSLongitude: 151.2153'
     ],

@@ -3,7 +3,7 @@ import {StyleSheet, useWindowDimensions} from 'react-native';
 import {NumberField} from '../../components';
 
 const LABELS = {latitude: 'Latitude', longitude: 'Longitude'};
-const EXAMPLES = {latitude: '48.8584', longitude: '2.2945'};
+const RANGES = {latitude: '−90 to 90', longitude: '−180 to 180'};
 const MIN_WIDTH = 150;
 
 /** The 'latitude' or 'longitude' field of the form. */
@@ -18,7 +18,7 @@ const AxisField = ({axis, form, ...props}) => {
             testID={`${axis}-field`}
             label={LABELS[axis]}
             signLabel={`Switch sign of ${axis}`}
-            placeholder={EXAMPLES[axis]}
+            placeholder={RANGES[axis]}
             value={text}
             error={isJustBegun ? undefined : form.errors?.[axis]}
             // The sign button's minus must not be selected, or the first digit would replace it.
