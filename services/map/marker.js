@@ -4,7 +4,7 @@ import {appIsVisible} from '../phone';
 import {courseLine, toLngLat} from './geometry';
 import {glide} from './glide';
 
-export const LONGEST_LINE_M = 100000;
+const LONGEST_LINE_M = 100000;
 
 const isSameFix = (a, b) => a.id === b.id && a.distanceM === b.distanceM;
 

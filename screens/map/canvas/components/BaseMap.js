@@ -7,6 +7,8 @@ import OfflineGround from './OfflineGround';
 /** North is always up, so the heading arrow points the way that the session will go. */
 const BaseMap = ({mapRef, camera, cameraRef, tiles, live, onTap, onLongPress}) => {
     const reportView = ({nativeEvent}) => camera.viewChanged(nativeEvent);
+    // The end of a fling that a button cut short is not a new pan.
+    const reportRest = ({nativeEvent: {center, zoom}}) => camera.viewChanged({center, zoom});
     return (
         <MapView
             ref={mapRef}
@@ -22,7 +24,7 @@ const BaseMap = ({mapRef, camera, cameraRef, tiles, live, onTap, onLongPress}) =
             onLongPress={({nativeEvent}) => onLongPress(toPoint(nativeEvent.lngLat))}
             onRegionWillChange={reportView}
             onRegionIsChanging={reportView}
-            onRegionDidChange={reportView}
+            onRegionDidChange={reportRest}
             onDidFinishLoadingStyle={camera.mapLoaded}
             onDidFinishRenderingMapFully={tiles.onDrawn}>
             <Camera
