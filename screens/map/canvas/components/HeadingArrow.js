@@ -41,28 +41,31 @@ const HeadingArrow = ({camera, mapRef, target}) => {
     return (
         <View style={[styles.dial, dialPlace ?? styles.away]}>
             <View style={styles.orbit} />
-            <GestureDetector gesture={gesture}>
-                <View
-                    accessible
-                    role="slider"
-                    aria-label="Heading arrow"
-                    aria-valuemin={0}
-                    aria-valuemax={359}
-                    aria-valuenow={Math.floor(bearingDeg)}
-                    aria-valuetext={`${bearingDeg} degrees`}
-                    accessibilityActions={SPOKEN_ACTIONS}
-                    onAccessibilityAction={({nativeEvent}) =>
-                        turnBy(SPOKEN_STEPS_DEG[nativeEvent.actionName] ?? 0)
-                    }
-                    style={[styles.handle, handlePlace]}>
-                    <View style={[styles.knob, {transform: [{rotate: `${bearingDeg}deg`}]}]}>
-                        <Svg width={KNOB_SIZE} height={KNOB_SIZE} viewBox="-17 -17 34 34">
-                            <Circle r={15} fill={colors.primary} />
-                            <Path d="M0 -9.5 7 7.5 0 4 -7 7.5Z" fill={colors.white} />
-                        </Svg>
+            {/* The detector moves with the handle, since it takes touches within its own bounds. */}
+            <View style={handlePlace}>
+                <GestureDetector gesture={gesture}>
+                    <View
+                        accessible
+                        role="slider"
+                        aria-label="Heading arrow"
+                        aria-valuemin={0}
+                        aria-valuemax={359}
+                        aria-valuenow={Math.floor(bearingDeg)}
+                        aria-valuetext={`${bearingDeg} degrees`}
+                        accessibilityActions={SPOKEN_ACTIONS}
+                        onAccessibilityAction={({nativeEvent}) =>
+                            turnBy(SPOKEN_STEPS_DEG[nativeEvent.actionName] ?? 0)
+                        }
+                        style={styles.handle}>
+                        <View style={[styles.knob, {transform: [{rotate: `${bearingDeg}deg`}]}]}>
+                            <Svg width={KNOB_SIZE} height={KNOB_SIZE} viewBox="-17 -17 34 34">
+                                <Circle r={15} fill={colors.primary} />
+                                <Path d="M0 -9.5 7 7.5 0 4 -7 7.5Z" fill={colors.white} />
+                            </Svg>
+                        </View>
                     </View>
-                </View>
-            </GestureDetector>
+                </GestureDetector>
+            </View>
         </View>
     );
 };

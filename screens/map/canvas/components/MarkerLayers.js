@@ -3,7 +3,7 @@ import {memo} from 'react';
 import {BELOW_LABELS} from '../../../../services/map';
 import {colors} from '../../../components';
 
-const only = (...parts) => ['match', ['get', 'part'], parts, true, false];
+const only = (...parts) => ['any', ...parts.map(part => ['==', ['get', 'part'], part])];
 
 const line = (id, part, paint) => ({
     id,
