@@ -4,6 +4,8 @@ import {MapContext} from './context';
 /** `{map, id}` of the source around a layer, in a new object each time it joins a style. */
 const SourceContext = createContext(null);
 
+const readData = data => (typeof data === 'string' ? JSON.parse(data) : data);
+
 export const GeoJSONSource = ({id, data, children}) => {
     const loaded = useContext(MapContext);
     const latestData = useRef(data);
@@ -11,7 +13,7 @@ export const GeoJSONSource = ({id, data, children}) => {
 
     useEffect(() => {
         latestData.current = data;
-        loaded.map.getSource(id)?.setData(data);
+        loaded.map.getSource(id)?.setData(readData(data));
     }, [loaded, id, data]);
 
     useEffect(() => {
@@ -21,7 +23,7 @@ export const GeoJSONSource = ({id, data, children}) => {
         if (!map.getStyle()) {
             return undefined;
         }
-        map.addSource(id, {type: 'geojson', data: latestData.current});
+        map.addSource(id, {type: 'geojson', data: readData(latestData.current)});
         const source = {map, id, layerIds: new Set(), isCurrent: () => map.style === style};
         setAdded(source);
         return () => {

@@ -10,7 +10,8 @@ const glyphFolder = new URL(`android/glyphs/${FONT}/`, output);
 await rm(output, {recursive: true, force: true});
 await mkdir(glyphFolder, {recursive: true});
 await writeFile(new URL('style.json', output), JSON.stringify(makeStyle()));
-await writeFile(new URL('land.json', output), JSON.stringify(makeLand()));
+// Kept as one string: MapLibre takes it so, and as arrays it doubles in Hermes bytecode.
+await writeFile(new URL('land.json', output), JSON.stringify(JSON.stringify(makeLand())));
 await copyFile(FONT_LICENCE, new URL('android/glyphs/NotoSans-LICENSE.txt', output));
 for (const {name, data} of await makeGlyphRanges()) {
     await writeFile(new URL(`${name}.pbf`, glyphFolder), data);

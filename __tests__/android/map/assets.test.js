@@ -27,8 +27,8 @@ test('all 256 glyph ranges are packaged, since a missing one blanks whole tiles'
 });
 
 test('no coast jumps across the world at 180°', () => {
-    const jumps = land.geometry.coordinates
-        .flat()
+    const jumps = JSON.parse(land)
+        .geometry.coordinates.flat()
         .flatMap(ring =>
             ring.filter(
                 ([longitude, latitude], index) =>
