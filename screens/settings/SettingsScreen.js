@@ -1,3 +1,4 @@
+import {StorageNotice} from '../bookmarks';
 import {Card, Page} from '../components';
 import ClearBookmarksRow from './components/ClearBookmarksRow';
 import SessionSettings from './components/SessionSettings';
@@ -6,6 +7,7 @@ import {SourceSettings} from './sources';
 
 const SettingsScreen = ({navigation}) => (
     <Page title="Settings">
+        <StorageNotice />
         <SessionSettings />
         <SourceSettings />
         <Card flush title="Setup">

@@ -4,6 +4,7 @@ import {useDispatch, useSelector} from 'react-redux';
 import {ACCEPTABLE_USE, SEARCH_DISCLOSURE} from '../../assets/texts';
 import {settingsChanged} from '../../reducers/settings_reducer';
 import {openSettingsPage} from '../../services/phone';
+import {StorageNotice} from '../bookmarks';
 import {
     Button,
     Card,
@@ -51,6 +52,7 @@ const SetupGuideScreen = ({navigation}) => {
     };
     return (
         <Page title="Setup guide" canGoBack={!isFirstRun}>
+            <StorageNotice />
             <View style={styles.intro}>
                 <View style={styles.emblem}>
                     <Icon name="map-marker-radius-outline" size={32} color="primary" />
