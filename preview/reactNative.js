@@ -2,4 +2,5 @@
 export * from 'react-native-web';
 export {AppState} from './platform/appState';
 export {BackHandler} from './platform/backHandler';
+export {Pressable} from './platform/pressable';
 export {Text, TextInput} from './platform/scaledText';

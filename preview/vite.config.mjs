@@ -69,6 +69,7 @@ export const previewConfig = ({port, tiles, dev, outDir}) => {
         build: {
             outDir,
             emptyOutDir: true,
+            minify: false,
             reportCompressedSize: false,
             chunkSizeWarningLimit: 8000,
             rolldownOptions: {

@@ -5,8 +5,7 @@ import {TOUCH_SIZE} from './theme';
 const Touchable = ({selected, style, ...props}) => (
     <Pressable
         role="button"
-        accessibilityState={{selected}}
-        aria-pressed={selected}
+        aria-selected={selected}
         style={({pressed}) => [styles.target, style, pressed && styles.pressed]}
         {...props}
     />

@@ -20,7 +20,9 @@ const MapScreen = ({navigation}) => {
     const underSearch = search.isOpen && styles.hidden;
     return (
         <View style={styles.screen} onLayout={layout.onScreenLayout}>
-            <MapCanvas clearArea={layout.clearArea} {...presses} />
+            <View aria-hidden={search.isOpen} style={StyleSheet.absoluteFill}>
+                <MapCanvas clearArea={layout.clearArea} {...presses} />
+            </View>
             <View
                 collapsable={false}
                 style={[styles.column, layout.columnStyle, search.isOpen && styles.searching]}>
