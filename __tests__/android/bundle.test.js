@@ -1,0 +1,56 @@
+import {readdirSync, readFileSync} from 'node:fs';
+import path from 'node:path';
+import {buildAndroidBundle, reactNativeCli} from '../../scripts/androidBundle';
+import {APP_FILES, fromRoot} from '../support/sources';
+
+const HERMES_MAGIC = 'c61fbc03c103191f';
+
+let made;
+let ownFiles;
+beforeAll(() => {
+    made = buildAndroidBundle('android-bundle');
+    ownFiles = JSON.parse(readFileSync(made.sourceMap))
+        .sources.filter(file => path.isAbsolute(file) && !file.includes('node_modules'))
+        .map(file => path.relative(fromRoot(), file));
+}, 600000);
+
+test('the release bundle compiles to Hermes bytecode', () => {
+    expect(readFileSync(made.bytecode).subarray(0, 8).toString('hex')).toBe(HERMES_MAGIC);
+});
+
+test('nothing from the preview, the scripts or the tests is in the bundle', () => {
+    expect(ownFiles).toContain('App.js');
+    expect(ownFiles.filter(file => /^(preview|scripts|__tests__)/.test(file))).toEqual([]);
+    expect(readFileSync(made.sourceMap, 'utf8')).not.toMatch(
+        /node_modules\/(react-native-web|maplibre-gl)\//
+    );
+});
+
+test('no file of the app is left out of the bundle', () => {
+    expect(APP_FILES.filter(file => !ownFiles.includes(file))).toEqual([]);
+});
+
+test('the icon font is packaged', () => {
+    expect(readdirSync(path.join(made.resources, 'raw'))).toContainEqual(
+        expect.stringMatching(/materialdesignicons\.ttf$/)
+    );
+});
+
+test('autolinking finds the app and each native library', () => {
+    const {project, dependencies} = JSON.parse(reactNativeCli('config'));
+    expect(project.android).toMatchObject({
+        packageName: 'org.mocklocationtesting',
+        mainActivity: '.MainActivity'
+    });
+    expect(Object.keys(dependencies).filter(name => dependencies[name].platforms.android)).toEqual([
+        '@maplibre/maplibre-react-native',
+        '@react-native-async-storage/async-storage',
+        '@react-native-community/netinfo',
+        '@react-native-vector-icons/material-design-icons',
+        'react-native-gesture-handler',
+        'react-native-permissions',
+        'react-native-safe-area-context',
+        'react-native-screens',
+        'react-native-svg'
+    ]);
+});
