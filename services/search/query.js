@@ -10,7 +10,8 @@ const TOO_LONG = {
 
 const LINK = /geo:|http/i;
 const ONLY_COORDINATE_SIGNS = /^[\d\sNSEW.,;:/|+\-°º˚'"`´′″‘’“”()[\]]+$/i;
-const COORDINATE_MARK = /[.,°º˚]|^-/;
+const COORDINATE_MARK = /[.,°º˚]|^-|\d \d+ \d/;
+const AXIS_LABEL = /\b(lat(itude)?|lo(ng?(itude)?)?|lng|point)\b/gi;
 // "Essen, " is made of compass letters too.
 const WORD = /[a-z]{3}/i;
 const PRECISE_NUMBER = /\d\.\d{4}/;
@@ -28,10 +29,11 @@ const tidyQuery = typed =>
         .replace(/\s+/g, ' ')
         .trim();
 
+const isHalfTyped = text =>
+    ONLY_COORDINATE_SIGNS.test(text) && COORDINATE_MARK.test(text) && !WORD.test(text);
+
 const mayBePosition = text =>
-    LINK.test(text) ||
-    PRECISE_NUMBER.test(text) ||
-    (ONLY_COORDINATE_SIGNS.test(text) && COORDINATE_MARK.test(text) && !WORD.test(text));
+    LINK.test(text) || PRECISE_NUMBER.test(text) || isHalfTyped(text.replace(AXIS_LABEL, ''));
 
 /**
  * What the search field holds. Only the kind 'text' may leave the phone.
