@@ -23,7 +23,7 @@ const phoneOnly = 'Only services/phone/ talks to the native module and to permis
 module.exports = {
     root: true,
     extends: '@react-native',
-    ignorePatterns: ['.cache/', 'android/', '!.eslintrc.js', '!.prettierrc.js'],
+    ignorePatterns: ['/.cache/', '/android/', '!.eslintrc.js', '!.prettierrc.js'],
     env: {es2021: true},
     rules: {
         'no-unused-vars': ['error', {ignoreRestSiblings: true}],

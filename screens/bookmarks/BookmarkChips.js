@@ -37,7 +37,13 @@ const BookmarkChips = () => {
 
 const styles = StyleSheet.create({
     // No wider than its chips, so that the map beside them still takes taps.
-    row: {flexGrow: 0, flexShrink: 0, alignSelf: 'flex-start', maxWidth: '100%'},
+    row: {
+        flexGrow: 0,
+        flexShrink: 0,
+        marginTop: -space.s,
+        alignSelf: 'flex-start',
+        maxWidth: '100%'
+    },
     chips: {gap: space.s, paddingHorizontal: space.m, paddingVertical: 2},
     chip: {maxWidth: 200}
 });

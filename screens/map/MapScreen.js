@@ -43,7 +43,7 @@ const MapScreen = ({navigation}) => {
                         {isIdle && <BookmarkChips />}
                     </View>
                 </View>
-                {search.isOpen && <SearchResults search={search} style={styles.results} />}
+                {search.isOpen && <SearchResults search={search} />}
                 <View
                     style={[styles.panel, layout.panelStyle, underSearch]}
                     onLayout={layout.onPanelLayout}>
@@ -63,15 +63,14 @@ const styles = StyleSheet.create({
         justifyContent: 'flex-end',
         alignItems: 'center',
         gap: space.s,
-        paddingTop: space.s,
+        paddingVertical: space.s,
         paddingHorizontal: space.m,
         pointerEvents: 'box-none'
     },
     searchBar: {flex: 1},
     searching: {backgroundColor: colors.page, pointerEvents: 'auto'},
-    results: {marginTop: space.s},
     hidden: {display: 'none'},
-    notice: {marginTop: space.s, marginHorizontal: space.m, ...shadow},
+    notice: {marginBottom: space.s, marginHorizontal: space.m, ...shadow},
     panel: {
         flexShrink: 1,
         marginTop: 'auto',

@@ -97,7 +97,7 @@ const Answer = ({search}) => {
     }
 };
 
-const SearchResults = ({search, style}) => {
+const SearchResults = ({search}) => {
     const {query, phoneHasNoGeocoder} = search.results;
     const insets = useSafeAreaInsets();
     const scrollRef = useRef(null);
@@ -105,7 +105,7 @@ const SearchResults = ({search, style}) => {
         scrollRef.current?.scrollTo({y: 0, animated: false});
     }, [query.text]);
     return (
-        <View style={[styles.card, style]}>
+        <View style={styles.card}>
             <ScrollView
                 ref={scrollRef}
                 keyboardShouldPersistTaps="handled"

@@ -1,8 +1,7 @@
 import {LogManager, TransformRequestManager} from '@maplibre/maplibre-react-native';
 import {Observable} from 'rxjs';
-import {name} from '../../app.json';
 import baseStyle from '../../assets/map/style.json';
-import {version} from '../../package.json';
+import {USER_AGENT} from '../../utils/userAgent';
 
 // Shortbread tiles end here; closer views enlarge them.
 const LAST_TILE_ZOOM = 14;
@@ -21,12 +20,11 @@ export const buildStyle = (tileUrl, sourceId) =>
         )
     });
 
-/** OpenStreetMap's usage policy asks for a User-Agent that names the app. */
 export const nameAppToTileServer = () =>
     TransformRequestManager.addHeader({
         id: 'user-agent',
         name: 'User-Agent',
-        value: `${name}/${version} (Android)`
+        value: USER_AGENT
     });
 
 /**

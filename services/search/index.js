@@ -1,4 +1,4 @@
 export {checkGeocoderAddress, checkTileAddress} from './checkAddress';
 export {liveResults, NO_RESULTS} from './liveResults';
 export {describeRecipients, geocoderAddresses} from './recipients';
-export {searchPlaces} from './searchPlaces';
+export {searchPlaces, suggestAtOnce} from './searchPlaces';

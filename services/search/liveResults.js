@@ -1,4 +1,16 @@
-import {concat, defer, filter, map, Observable, of, scan, switchMap, timer} from 'rxjs';
+import {
+    defer,
+    filter,
+    from,
+    map,
+    merge,
+    Observable,
+    of,
+    scan,
+    switchMap,
+    takeUntil,
+    timer
+} from 'rxjs';
 import {readQuery} from './query';
 
 const DEBOUNCE_MS = 300;
@@ -39,8 +51,9 @@ const applyChange = (results, change) =>
 /**
  * Turns `{text, isSubmitted}` from the field into `{query, suggestions, isBusy, failure}`, asking
  * `search`, which is searchPlaces or a function like it. Submitted text skips the debounce.
+ * The debounce spares online sources, so the rows of `suggestAtOnce` do not wait for it.
  */
-export const liveResults = (inputs$, search) =>
+export const liveResults = (inputs$, search, suggestAtOnce) =>
     defer(() => {
         // The text that is being answered or was answered; a space after it changes nothing.
         let askedText = null;
@@ -57,7 +70,16 @@ export const liveResults = (inputs$, search) =>
                 return of({query});
             }
             const start$ = isSubmitted ? of(0) : timer(DEBOUNCE_MS);
-            return concat(of({query, isBusy: true}), start$.pipe(switchMap(() => ask(query.text))));
+            const early$ = from(suggestAtOnce(query.text)).pipe(
+                filter(Boolean),
+                map(suggestions => ({suggestions, failure: null})),
+                takeUntil(start$)
+            );
+            return merge(
+                of({query, isBusy: true}),
+                early$,
+                start$.pipe(switchMap(() => ask(query.text)))
+            );
         };
         return inputs$.pipe(
             map(({text, isSubmitted}) => ({query: readQuery(text), isSubmitted})),

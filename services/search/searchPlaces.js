@@ -49,13 +49,28 @@ const searchCitiesThenPhone = async (text, signal, onProgress) => {
     return [...cities, ...toSuggestions(others.slice(0, room), 'primary')];
 };
 
-const searchSources = async (text, signal, onProgress) => {
+const sourcesInForce = () => {
     const {settings, connectivity} = store.getState();
     const addresses = geocoderAddresses(settings);
-    if (addresses.length === 0 && !settings.usePhoneGeocoder) {
+    const citiesOnly = addresses.length === 0 && !settings.usePhoneGeocoder;
+    return {addresses, citiesOnly, online: connectivity.online};
+};
+
+/** The rows that will head the answer, where they are known without asking anybody. Else null. */
+export const suggestAtOnce = async text => {
+    const {addresses, citiesOnly, online} = sourcesInForce();
+    if (citiesOnly) {
         return citySuggestions(text, MAX_SUGGESTIONS);
     }
-    if (!connectivity.online) {
+    return online && addresses.length === 0 ? citySuggestions(text, CITY_ROWS_BEFORE_PHONE) : null;
+};
+
+const searchSources = async (text, signal, onProgress) => {
+    const {addresses, citiesOnly, online} = sourcesInForce();
+    if (citiesOnly) {
+        return citySuggestions(text, MAX_SUGGESTIONS);
+    }
+    if (!online) {
         const limit = addresses.length > 0 ? MAX_SUGGESTIONS : CITY_ROWS_BEFORE_PHONE;
         const offline = new SearchError('offline', 'This phone is offline.');
         throw withSuggestions(offline, await citySuggestions(text, limit));

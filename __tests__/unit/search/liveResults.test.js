@@ -7,7 +7,7 @@ afterEach(() => jest.useRealTimers());
 
 const wait = ms => jest.advanceTimersByTimeAsync(ms);
 
-const openField = (answer = searchSamplePlaces) => {
+const openField = (answer = searchSamplePlaces, suggestAtOnce = async () => null) => {
     const inputs$ = new Subject();
     const search = jest.fn(answer);
     const field = {
@@ -17,7 +17,7 @@ const openField = (answer = searchSamplePlaces) => {
         type: text => inputs$.next({text}),
         submit: text => inputs$.next({text, isSubmitted: true})
     };
-    liveResults(inputs$, search).subscribe(results => (field.results = results));
+    liveResults(inputs$, search, suggestAtOnce).subscribe(results => (field.results = results));
     return field;
 };
 
@@ -34,6 +34,14 @@ test('typing "eiffel tower" at 100 ms a key asks once, 300 ms after the last key
     expect(field.asked()).toEqual(['eiffel tower']);
     expect(field.shown()).toEqual(['Eiffel Tower']);
     expect(field.results.isBusy).toBe(false);
+});
+
+test('rows that need no online source show before the debounce ends', async () => {
+    const field = openField(searchSamplePlaces, async text => [{name: `${text} city`}]);
+    field.type('tow');
+    await wait(0);
+    expect([field.shown(), field.asked()]).toEqual([['tow city'], []]);
+    expect(field.results.isBusy).toBe(true);
 });
 
 test('two characters ask nothing and clear the rows', async () => {

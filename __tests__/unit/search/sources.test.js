@@ -1,7 +1,7 @@
 import {connectivityChanged} from '../../../reducers/connectivity_reducer';
 import {DEFAULT_SETTINGS, settingsChanged} from '../../../reducers/settings_reducer';
 import {geocode} from '../../../services/phone';
-import {describeRecipients, searchPlaces} from '../../../services/search';
+import {describeRecipients, searchPlaces, suggestAtOnce} from '../../../services/search';
 import {download} from '../../../services/search/download';
 import {store} from '../../../store';
 import {collection, feature} from '../../support/geocoderServer';
@@ -31,6 +31,20 @@ test('the city list is loaded by the first search, not with the search code', as
         expect(load).toHaveBeenCalledTimes(1);
     });
     jest.dontMock('../../../assets/cities/cities.json');
+});
+
+test('only rows that will head the answer are suggested at once', async () => {
+    geocode.mockResolvedValue([PARK]);
+    const early = await suggestAtOnce('par');
+    expect(geocode).not.toHaveBeenCalled();
+    expect(early).toEqual((await searchPlaces('par')).slice(0, 6));
+    store.dispatch(connectivityChanged(false));
+    expect(await suggestAtOnce('par')).toBeNull();
+    store.dispatch(settingsChanged({usePhoneGeocoder: false}));
+    expect(await suggestAtOnce('par')).toEqual(await searchPlaces('par'));
+    store.dispatch(connectivityChanged(true));
+    store.dispatch(settingsChanged({primaryGeocoderUrl: ADDRESS}));
+    expect(await suggestAtOnce('par')).toBeNull();
 });
 
 describe('with no address', () => {

@@ -4,7 +4,7 @@ import {BackHandler} from 'react-native';
 import {useDispatch} from 'react-redux';
 import {BehaviorSubject} from 'rxjs';
 import {targetChosen} from '../../../reducers/settings_reducer';
-import {liveResults, NO_RESULTS, searchPlaces} from '../../../services/search';
+import {liveResults, NO_RESULTS, searchPlaces, suggestAtOnce} from '../../../services/search';
 
 /** The state that SearchBar and SearchResults share. */
 const usePlaceSearch = () => {
@@ -36,7 +36,9 @@ const usePlaceSearch = () => {
                 setResults(NO_RESULTS);
                 return;
             }
-            const subscription = liveResults(inputs$, searchPlaces).subscribe(setResults);
+            const subscription = liveResults(inputs$, searchPlaces, suggestAtOnce).subscribe(
+                setResults
+            );
             const back = BackHandler.addEventListener('hardwareBackPress', () => {
                 close();
                 return true;
