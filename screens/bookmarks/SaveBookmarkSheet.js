@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {bookmarkSaved} from '../../reducers/bookmarks_reducer';
 import {messageShown} from '../../reducers/message_reducer';
+import {selectSessionIsLive} from '../../reducers/session_reducer';
 import {selectStorageIsReady} from '../../reducers/storage_reducer';
 import {bookmarkIn, firstEmptySlot} from '../../utils/bookmarks';
 import {formatPoint} from '../../utils/point';
@@ -18,6 +19,7 @@ const SaveBookmarkSheet = ({route: {params}}) => {
     const confirmOverwrite = useConfirmOverwrite();
     // Until the stored bookmarks are read, nobody knows which slots are free.
     const isLoaded = useSelector(selectStorageIsReady);
+    const isLive = useSelector(selectSessionIsLive);
     const bookmarks = useSelector(state => state.bookmarks);
     const draft = useLabelDraft();
     const leave = useDiscardGuard(draft.isEdited, 'This bookmark is not saved yet.');
@@ -36,7 +38,10 @@ const SaveBookmarkSheet = ({route: {params}}) => {
         const taken = bookmarkIn(bookmarks, slot);
         if (!taken || (await confirmOverwrite(taken, point))) {
             dispatch(bookmarkSaved({slot, label, point}));
-            dispatch(messageShown(`Bookmark added to slot ${slot}.`));
+            // A session hides the chips, so nothing else would show that it worked.
+            if (isLive) {
+                dispatch(messageShown(`Bookmark added to slot ${slot}.`));
+            }
             leave();
         }
     };

@@ -3,7 +3,7 @@ const toDms = (degrees, positive, negative) => {
     const minutes = Math.floor(tenths / 600) % 60;
     const seconds = ((tenths % 600) / 10).toFixed(1);
     const letter = degrees < 0 ? negative : positive;
-    return `${Math.floor(tenths / 36000)}°${minutes}'${seconds}" ${letter}`;
+    return `${Math.floor(tenths / 36000)}°${minutes}'${seconds}"\u00a0${letter}`;
 };
 
 /** With compass points, in which a wrong sign or order is easier to see. */

@@ -61,6 +61,7 @@ const findGeometry = text => {
 };
 
 const MOST_ROWS = 20;
+const TITLE_LINES = /^[^\t;|,\d]*\n/;
 const HEMISPHERE_CELL = /^ *(?:s|w|south|west) *$/i;
 
 const splitCells = (line, delimiter) =>
@@ -79,7 +80,7 @@ const columnKindOf = heading =>
 
 /** Rows of a CSV file or a spreadsheet, under a header that names the two columns. */
 const findTableRows = text => {
-    const [header, ...rows] = text.split(/[\r\n]+/);
+    const [header, ...rows] = text.replace(TITLE_LINES, '').split(/[\r\n]+/);
     const delimiter = ['\t', ';', '|', ','].find(mark => header.includes(mark));
     if (!delimiter || rows.length === 0 || /(?:^|[^A-Za-z\d])\d/.test(header)) {
         return [];

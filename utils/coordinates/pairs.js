@@ -5,7 +5,7 @@ import {ANY_ANGLE, MARKED_ANGLE, VALUE, around, blankOut, readSides, sidesOf} fr
 import {shapeOf, tokenize} from './tokens';
 
 // Patterns over the shape of a text. tokens.js has the alphabet.
-const WHOLE_PAIR = new RegExp(`^(${MARKED_ANGLE}|c),?(${MARKED_ANGLE}|c)$`);
+const WHOLE_PAIR = new RegExp(`^(${MARKED_ANGLE}|c),?(${MARKED_ANGLE}|c)$|^(ii[fp]),(ii[fp])$`);
 const ONE_ANGLE = new RegExp(`^[AO]?${VALUE},?$`);
 const LETTERED_PAIR = new RegExp(
     [

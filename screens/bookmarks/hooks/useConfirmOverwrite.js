@@ -7,7 +7,7 @@ const useConfirmOverwrite = () => {
     return (bookmark, point) =>
         confirm({
             title: `Overwrite slot ${bookmark.slot}?`,
-            message: `“${bookmark.label}” at ${formatPoint(bookmark)} will be replaced by ${formatPoint(point)}.`,
+            message: `“${bookmark.label}” will be replaced by ${formatPoint(point)}.`,
             action: 'Overwrite',
             destructive: true
         });

@@ -15,7 +15,6 @@ const PasteField = ({form, onSubmit}) => {
             placeholder="lat, lon"
             // One line would lose the line breaks of a table or a shared message.
             multiline
-            dense={false}
             numberOfLines={form.pasted.length > 24 ? 3 : 1}
             returnKeyType="done"
             submitBehavior="blurAndSubmit"
