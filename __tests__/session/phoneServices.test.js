@@ -28,6 +28,29 @@ describe('the notification', () => {
         await expectClean(phone);
     });
 
+    test.each([
+        [
+            'Stop',
+            async () => {
+                phone.freezeJavaScript();
+                await phone.stop();
+            }
+        ],
+        ['a kill and relaunch', () => phone.does('kill').then(phone.launch)]
+    ])('goes after %s even if Android never tied it to the service', async (_, end) => {
+        await phone.boot(29);
+        await phone.android({batteryRestricted: true, serviceDelayMs: 100});
+        await phone.start(moving());
+        await phone.android({appVisible: false, serviceDelayMs: 0});
+        await phone.advance(5000);
+        expect(await phone.inspect()).toMatchObject({
+            foreground: false,
+            notification: {ongoing: true}
+        });
+        await end();
+        await expectClean(phone);
+    });
+
     test('ends up right after more presses than Android shows in a second', async () => {
         await phone.start(fixedAt());
         for (let count = 0; count < 4; count++) {

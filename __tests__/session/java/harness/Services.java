@@ -46,8 +46,8 @@ public final class Services {
             throw new IllegalStateException("Missing foreground service type");
         }
         if (api >= 31 && !phone.appVisible) throw new IllegalStateException("Foreground start not allowed");
-        // For a restricted app the call is ignored.
-        if (service != running || api >= 28 && phone.batteryRestricted) return;
+        // A restricted app gets a foreground service only while one of its screens shows.
+        if (service != running || api >= 28 && phone.batteryRestricted && !phone.appVisible) return;
         foregroundId = id;
         phone.shade.post(id, notification);
     }
