@@ -21,8 +21,9 @@ const AxisField = ({axis, form, ...props}) => {
             placeholder={RANGES[axis]}
             value={text}
             error={isJustBegun ? undefined : form.errors?.[axis]}
-            // The sign button's minus must not be selected, or the first digit would replace it.
-            selectTextOnFocus={text.length > 1}
+            // Off once focused, or Android selects everything again at its next layout, mid-word.
+            // Off for the sign button's lone minus, which the first digit would replace.
+            selectTextOnFocus={!isFocused && text.length > 1}
             onChangeText={next => form.type(axis, next)}
             onFocus={() => setIsFocused(true)}
             onBlur={() => {
