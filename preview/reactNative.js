@@ -3,4 +3,4 @@ export * from 'react-native-web';
 export {AppState} from './platform/appState';
 export {BackHandler} from './platform/backHandler';
 export {Pressable} from './platform/pressable';
-export {Text, TextInput} from './platform/scaledText';
+export {Text, TextInput, useWindowDimensions} from './platform/scaledText';

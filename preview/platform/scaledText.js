@@ -1,4 +1,9 @@
-import {StyleSheet, Text as WebText, TextInput as WebTextInput} from 'react-native-web';
+import {
+    StyleSheet,
+    Text as WebText,
+    TextInput as WebTextInput,
+    useWindowDimensions as useWebDimensions
+} from 'react-native-web';
 
 // ?fontScale=2 in the address stands for Android's font size setting.
 const fontScale = Number(new URLSearchParams(location.search).get('fontScale') ?? 1);
@@ -14,6 +19,8 @@ const scaled =
         };
         return <Component {...props} style={[style, sizes]} />;
     };
+
+export const useWindowDimensions = () => ({...useWebDimensions(), fontScale});
 
 export const Text = fontScale === 1 ? WebText : scaled(WebText);
 export const TextInput =

@@ -17,14 +17,13 @@ const Question = ({title, message, action, cancel = 'Cancel', destructive, answe
             overlayAccessibilityLabel="Dismiss"
             onDismiss={() => answer(false)}
             contentContainerStyle={styles.card}>
-            <ScrollView
-                role="alertdialog"
-                aria-label={title}
-                contentContainerStyle={styles.content}>
-                <Text role="heading" size="heading">
-                    {title}
-                </Text>
-                {Boolean(message) && <Text color="muted">{message}</Text>}
+            <View role="alertdialog" aria-label={title} style={styles.question}>
+                <ScrollView tabIndex={0} contentContainerStyle={styles.words}>
+                    <Text role="heading" size="heading">
+                        {title}
+                    </Text>
+                    {Boolean(message) && <Text color="muted">{message}</Text>}
+                </ScrollView>
                 <View style={styles.actions}>
                     <Button kind="text" label={cancel} onPress={() => answer(false)} />
                     <Button
@@ -34,7 +33,7 @@ const Question = ({title, message, action, cancel = 'Cancel', destructive, answe
                         onPress={() => answer(true)}
                     />
                 </View>
-            </ScrollView>
+            </View>
         </Modal>
     </Portal>
 );
@@ -73,12 +72,13 @@ const styles = StyleSheet.create({
         borderRadius: radius.card,
         backgroundColor: colors.white
     },
-    content: {gap: space.s, padding: space.xl, paddingBottom: space.m},
+    question: {flexShrink: 1},
+    words: {gap: space.s, padding: space.xl, paddingBottom: 0},
     actions: {
         flexDirection: 'row',
         flexWrap: 'wrap',
         justifyContent: 'flex-end',
-        marginRight: -space.m
+        padding: space.m
     }
 });
 
