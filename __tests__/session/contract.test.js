@@ -200,7 +200,7 @@ describe.each([
         expect(worstStepError(fixes, WALKING_STEP_M)).toBeLessThan(1e-6);
     });
 
-    test('a top-up for another session or the wrong index is ignored', async () => {
+    test('a top-up for another session, the wrong index or an ended track is ignored', async () => {
         await phone.start(fixedAt());
         const {sessionService, snapshots$, session} = phone.app;
         const planned = [];
@@ -213,7 +213,8 @@ describe.each([
         await phone.settle();
         expect(planned).toEqual([]);
 
-        await sessionService.extend(session.id, stretch(1));
+        await sessionService.extend(session.id, {...stretch(1), endReason: 'polar_limit'});
+        await sessionService.extend(session.id, stretch(2));
         await phone.settle();
         expect(planned).toEqual([1]);
     });

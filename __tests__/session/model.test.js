@@ -177,7 +177,10 @@ const expectPhoneToAgree = async (api, fixes) => {
 
     const providers = {providers: model.providers ? providersAt(api) : [], marker: model.providers};
     const live = {foreground: true, opWatchers: 1, wakeLock: model.state === 'running'};
-    expect(await phone.inspect()).toMatchObject({...(model.live ? live : CLEAN), ...providers});
+    const seen = await phone.inspect();
+    expect(seen).toMatchObject({...(model.live ? live : CLEAN), ...providers});
+    // One tick loop while running, and perhaps a notification to post again.
+    expect(seen.pendingTasks).toBeLessThanOrEqual(model.state === 'running' ? 2 : 1);
 };
 
 test(
