@@ -26,8 +26,11 @@ test('nothing from the preview, the scripts or the tests is in the bundle', () =
     );
 });
 
-test('no file of the app is left out of the bundle', () => {
-    expect(APP_FILES.filter(file => !ownFiles.includes(file))).toEqual([]);
+test("the bundle holds every file of the app but the preview's and the tests' stand-ins", () => {
+    expect(APP_FILES.filter(file => !ownFiles.includes(file)).sort()).toEqual([
+        'services/search/cities/list.web.js',
+        'services/search/searchSamplePlaces.js'
+    ]);
 });
 
 test('the icon font is packaged', () => {

@@ -141,6 +141,14 @@ test("a release is signed with the builder's key, and the project holds no key",
     expect(existsSync(fromRoot('android/app/debug.keystore'))).toBe(false);
 });
 
+test("Gradle packages the fonts and the map's glyphs where the app looks for them", () => {
+    const folders = JSON.parse(/assets\.srcDirs \+= (\[.*\])/.exec(gradle)[1]);
+    const isPackaged = asset =>
+        folders.some(folder => existsSync(fromRoot('android/app', folder, asset)));
+    const [, glyphFolder] = /"asset:\/\/(\w+)\//.exec(readText('assets/map/style.json'));
+    expect(['fonts/Poppins-Regular.ttf', glyphFolder].map(isPackaged)).toEqual([true, true]);
+});
+
 test('the APK and the package have one version', () => {
     expect(gradle).toContain(`versionName "${JSON.parse(readText('package.json')).version}"`);
 });

@@ -12,15 +12,7 @@ export const filesUnder = (folder, ending) =>
         .filter(file => file.endsWith(ending))
         .map(file => path.join(folder, file));
 
-export const APP_FOLDERS = [
-    'routes',
-    'screens',
-    'services',
-    'store',
-    'reducers',
-    'utils',
-    'assets'
-];
+const APP_FOLDERS = ['routes', 'screens', 'services', 'store', 'reducers', 'utils', 'assets'];
 
 export const APP_FILES = [
     'index.js',

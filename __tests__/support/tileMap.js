@@ -28,7 +28,7 @@ export const mapAtRest = page =>
         () => window.previewMap?.getLayer('marker') && !window.previewMap.isMoving()
     );
 
-export const isDrawn = (page, layer) =>
+const isDrawn = (page, layer) =>
     page.evaluate(
         id =>
             Boolean(window.previewMap.getLayer(id)) &&

@@ -54,7 +54,7 @@ const ConfirmProvider = ({children}) => {
     );
     return (
         <ConfirmContext value={confirm}>
-            <View aria-hidden={Boolean(question)} style={styles.app}>
+            <View collapsable={false} aria-hidden={Boolean(question)} style={styles.app}>
                 {children}
             </View>
             {question && <Question {...question} />}

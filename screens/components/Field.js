@@ -39,7 +39,7 @@ const Field = ({label, icon, trailing, error, hint, style, ...props}) => (
         {Boolean(error || hint) && (
             <Text
                 role={error ? 'alert' : undefined}
-                aria-live="polite"
+                accessibilityLiveRegion="polite"
                 size="caption"
                 color={error ? 'error' : 'muted'}
                 style={styles.note}>

@@ -10,6 +10,7 @@ import useMapPresses from './hooks/useMapPresses';
 import {MapPanel} from './panel';
 
 // The map and what floats over it are siblings, so their touches never compete.
+// Android would flatten the wrappers, and then re-parent the map or the focused field as search opens.
 const MapScreen = ({navigation}) => {
     const isIdle = useSelector(state => state.session.state === 'idle');
     const layout = useMapLayout();
@@ -20,7 +21,7 @@ const MapScreen = ({navigation}) => {
     const underSearch = search.isOpen && styles.hidden;
     return (
         <View style={styles.screen} onLayout={layout.onScreenLayout}>
-            <View aria-hidden={search.isOpen} style={StyleSheet.absoluteFill}>
+            <View collapsable={false} aria-hidden={search.isOpen} style={StyleSheet.absoluteFill}>
                 <MapCanvas clearArea={layout.clearArea} {...presses} />
             </View>
             <View

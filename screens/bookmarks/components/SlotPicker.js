@@ -37,7 +37,7 @@ const SlotPicker = ({bookmarks, chosenSlot, isMissed, onChoose}) => {
             {note && (
                 <Text
                     role={isMissed ? 'alert' : undefined}
-                    aria-live="polite"
+                    accessibilityLiveRegion="polite"
                     size="caption"
                     weight={isMissed ? 'semiBold' : 'regular'}
                     color={isMissed ? 'error' : 'warning'}>

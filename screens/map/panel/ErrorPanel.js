@@ -18,7 +18,7 @@ const ErrorPanel = ({isCramped}) => {
                     onPress={() => dismissSessionError()}
                 />
             }>
-            <Text role="alert" aria-live="assertive" size="heading" color="error">
+            <Text role="alert" accessibilityLiveRegion="assertive" size="heading" color="error">
                 {title}
             </Text>
             <Text>{text}</Text>

@@ -12,7 +12,11 @@ const Panel = ({buttons, isCramped, children}) => {
         const timer = setTimeout(() => setIsNew(false), DOUBLE_TAP_MS);
         return () => clearTimeout(timer);
     }, []);
-    const buttonRow = <View style={[styles.buttons, isNew && styles.untouchable]}>{buttons}</View>;
+    const buttonRow = (
+        <View collapsable={false} style={[styles.buttons, isNew && styles.untouchable]}>
+            {buttons}
+        </View>
+    );
     return (
         <>
             <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" style={styles.scroll}>

@@ -43,7 +43,7 @@ const SessionPanel = ({isCramped}) => {
             <View style={styles.status}>
                 <Text
                     testID="session-state"
-                    aria-live="polite"
+                    accessibilityLiveRegion="polite"
                     size="caption"
                     weight="semiBold"
                     color="white"
