@@ -7,7 +7,8 @@ import {
     checkGeocoderAddress,
     checkTileAddress,
     liveResults,
-    searchPlaces
+    searchPlaces,
+    suggestAtOnce
 } from '../../../services/search';
 import {store} from '../../../store';
 import {answer, collection, feature, place, withServers} from '../../support/geocoderServer';
@@ -129,7 +130,7 @@ test('replies that arrive out of order leave the newer one showing', async () =>
     });
     const shown = [];
     const settled$ = new Subject();
-    const subscription = liveResults(inputs$, searchPlaces).subscribe(results => {
+    const subscription = liveResults(inputs$, searchPlaces, suggestAtOnce).subscribe(results => {
         shown.push(...names(results.suggestions));
         settled$.next(results);
     });
