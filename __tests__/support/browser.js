@@ -28,12 +28,12 @@ export const withPreview = () => {
 
 /** Retries `check` until its expectations hold, for screens that are still catching up. */
 export const eventually = async (check, timeoutMs = 15000) => {
-    const deadline = Date.now() + timeoutMs;
+    const deadline = performance.now() + timeoutMs;
     for (;;) {
         try {
             return await check();
         } catch (error) {
-            if (Date.now() > deadline) {
+            if (performance.now() > deadline) {
                 throw error;
             }
             await new Promise(resolve => setTimeout(resolve, 50));

@@ -1,4 +1,5 @@
 import MaterialDesignIcons from '@react-native-vector-icons/material-design-icons';
+import {memo} from 'react';
 import {colors} from './theme';
 
 /** A picture beside words. Screen readers skip it, so the words must say it all. */
@@ -13,4 +14,4 @@ const Icon = ({name, size = 24, color = 'muted', style}) => (
     />
 );
 
-export default Icon;
+export default memo(Icon);

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {Text as NativeText} from 'react-native';
 import {colors, fonts, typeScale} from './theme';
 
@@ -9,4 +10,4 @@ const Text = ({size = 'body', weight, color = 'text', style, ...props}) => (
     />
 );
 
-export default Text;
+export default memo(Text);

@@ -1,10 +1,9 @@
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
-import {BookmarkChips, StorageNotice} from '../bookmarks';
 import {colors, IconButton, radius, shadow, space} from '../components';
 import {SearchBar, SearchResults, usePlaceSearch} from '../search';
 import {MapCanvas} from './canvas';
-import SetupBanner from './components/SetupBanner';
+import UnderSearchBar from './components/UnderSearchBar';
 import useMapLayout from './hooks/useMapLayout';
 import useMapPresses from './hooks/useMapPresses';
 import {MapPanel} from './panel';
@@ -39,9 +38,7 @@ const MapScreen = ({navigation}) => {
                         />
                     </View>
                     <View style={[styles.bars, underSearch]}>
-                        {isIdle && <SetupBanner style={styles.notice} />}
-                        <StorageNotice style={styles.notice} />
-                        {isIdle && <BookmarkChips />}
+                        <UnderSearchBar isIdle={isIdle} />
                     </View>
                 </View>
                 {search.isOpen && <SearchResults search={search} />}
@@ -71,7 +68,6 @@ const styles = StyleSheet.create({
     searchBar: {flex: 1},
     searching: {backgroundColor: colors.page, pointerEvents: 'auto'},
     hidden: {display: 'none'},
-    notice: {marginBottom: space.s, marginHorizontal: space.m, ...shadow},
     panel: {
         flexShrink: 1,
         marginTop: 'auto',

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {describeRecipients} from '../../../services/search';
@@ -37,4 +38,4 @@ const styles = StyleSheet.create({
     words: {paddingHorizontal: space.m}
 });
 
-export default SourceNote;
+export default memo(SourceNote);

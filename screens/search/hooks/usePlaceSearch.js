@@ -4,7 +4,13 @@ import {BackHandler} from 'react-native';
 import {useDispatch} from 'react-redux';
 import {BehaviorSubject} from 'rxjs';
 import {targetChosen} from '../../../reducers/settings_reducer';
-import {liveResults, NO_RESULTS, searchPlaces, suggestAtOnce} from '../../../services/search';
+import {
+    liveResults,
+    loadCityList,
+    NO_RESULTS,
+    searchPlaces,
+    suggestAtOnce
+} from '../../../services/search';
 
 /** The state that SearchBar and SearchResults share. */
 const usePlaceSearch = () => {
@@ -36,6 +42,7 @@ const usePlaceSearch = () => {
                 setResults(NO_RESULTS);
                 return;
             }
+            loadCityList(); // While the first letters are typed.
             const subscription = liveResults(inputs$, searchPlaces, suggestAtOnce).subscribe(
                 setResults
             );

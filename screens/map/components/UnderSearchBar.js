@@ -1,0 +1,20 @@
+import {memo} from 'react';
+import {StyleSheet} from 'react-native';
+import {BookmarkChips, StorageNotice} from '../../bookmarks';
+import {shadow, space} from '../../components';
+import SetupBanner from './SetupBanner';
+
+const UnderSearchBar = ({isIdle}) => (
+    <>
+        {isIdle && <SetupBanner style={styles.notice} />}
+        <StorageNotice style={styles.notice} />
+        {isIdle && <BookmarkChips />}
+    </>
+);
+
+const styles = StyleSheet.create({
+    notice: {marginBottom: space.s, marginHorizontal: space.m, ...shadow}
+});
+
+// Each key typed in the search field re-renders the screen around this.
+export default memo(UnderSearchBar);
