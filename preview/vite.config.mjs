@@ -64,6 +64,7 @@ export const previewConfig = ({port, tiles, dev, outDir}) => {
             ]
         },
         optimizeDeps: {
+            exclude: ['maplibre-gl'],
             rolldownOptions: {moduleTypes: {'.js': 'jsx'}, resolve: {extensions: EXTENSIONS}}
         },
         build: {

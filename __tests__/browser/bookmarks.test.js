@@ -137,6 +137,21 @@ test('the current target can be saved, and a slot renamed, overwritten and delet
     await expectGone(page.getByTestId('bookmark-chips'));
 });
 
+test('Settings clears all bookmarks, once that is confirmed', async () => {
+    const page = await open();
+    await longPress(page);
+    await save(page, 'Depot');
+    await button(page, 'Settings').click();
+    await button(page, 'Clear all bookmarks').click();
+    await answer(page, 'Cancel');
+    await expectChips(page, ['Depot']);
+    await button(page, 'Clear all bookmarks').click();
+    await answer(page, 'Clear all');
+    await restart(page);
+    await button(page, 'Bookmarks').click();
+    await eventually(async () => expect(await slot(page, 1).textContent()).toContain('Empty slot'));
+});
+
 test('Back closes only the top sheet', async () => {
     const page = await open();
     await setTarget(page, '1.5, 2.5');

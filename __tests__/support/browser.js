@@ -3,9 +3,12 @@ import {launchBrowser, openApp} from '../../preview/drive';
 
 export {button, finishGuide, setTarget} from '../../preview/drive';
 
+const TILE = /^https:\/\/vector\.openstreetmap\.org\/shortbread_v1(\/\d+){3}\.mvt$/;
+
 /**
  * Call once at the top of a test file. Returns `open(options)`, which resolves to a page of the
- * app; see openApp for the options. A test fails if its page throws.
+ * app; see openApp for the options. A test fails if its page throws, or tries to fetch anything but
+ * a map tile from outside.
  */
 export const withPreview = () => {
     let browser;
@@ -17,6 +20,7 @@ export const withPreview = () => {
         const opened = pages.splice(0);
         await Promise.all(opened.map(page => page.context().close()));
         expect(opened.flatMap(page => page.errors)).toEqual([]);
+        expect(opened.flatMap(page => page.blocked).filter(url => !TILE.test(url))).toEqual([]);
     });
     afterAll(() => browser.close());
     return async options => {

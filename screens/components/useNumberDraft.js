@@ -15,7 +15,10 @@ const useNumberDraft = ({value, format, read, onChange}) => {
     // Android's Back hides the keyboard and leaves the field focused.
     useEffect(() => {
         if (isFocused) {
-            const subscription = Keyboard.addListener('keyboardDidHide', () => Keyboard.dismiss());
+            const subscription = Keyboard.addListener('keyboardDidHide', () => {
+                Keyboard.dismiss();
+                setIsFocused(false);
+            });
             return () => subscription.remove();
         }
     }, [isFocused]);
