@@ -3,6 +3,7 @@ import {useCallback, useRef, useState} from 'react';
 import {BackHandler} from 'react-native';
 import {useDispatch} from 'react-redux';
 import {BehaviorSubject} from 'rxjs';
+import {messageDismissed} from '../../../reducers/message_reducer';
 import {targetChosen} from '../../../reducers/settings_reducer';
 import {
     liveResults,
@@ -72,7 +73,10 @@ const usePlaceSearch = () => {
         close,
         choose,
         retry: searchNow,
-        open: () => setIsOpen(true),
+        open: () => {
+            dispatch(messageDismissed()); // It would cover the field.
+            setIsOpen(true);
+        },
         submit: () => (results.query.point ? choose(results.query.point) : searchNow()),
         clear: () => {
             type('');
