@@ -16,6 +16,7 @@ module.exports = {
     projects: [
         project('unit', {
             preset: '@react-native/jest-preset',
+            haste: {defaultPlatform: 'android', platforms: ['android', 'native']},
             setupFiles: ['<rootDir>/__tests__/support/unitSetup.js'],
             moduleNameMapper: {'\\.ttf$': '<rootDir>/__tests__/support/fontStub.js'}
         }),
