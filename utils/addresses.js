@@ -6,7 +6,8 @@ const WRAPPERS = /^[\s"'<`“]+|[\s"'>`”]+$/g;
 // Strict on purpose: a host that parsers could read in two ways would get round the checks below.
 const PARTS =
     /^(?:(https?):\/\/)?((?:[a-z0-9_-]+\.)*[a-z0-9_-]+\.?|\[[0-9a-f:]+\])(?::(\d{1,5}))?([/?].*)?$/i;
-const LOOPBACK = /^(localhost|127(\.(25[0-5]|2[0-4]\d|1?\d?\d)){3}|\[::1\])$/;
+// The hosts that network_security_config.xml lets a release reach over plain HTTP.
+const LOOPBACK = /^(localhost|127\.0\.0\.1|\[::1\])$/;
 const PUBLIC_NOMINATIM = /(^|\.)nominatim\.(openstreetmap|osm)\.org\.?$/;
 const PICTURE_TILES = /\.(png|jpe?g|webp|avif)(\?|$)/i;
 

@@ -28,7 +28,7 @@ test.each([
     ['http://geo.example/?q={query}', /Use https/],
     ['http://localhost.geo.example/?q={query}', /Use https/],
     ['http://127.0.0.1.geo.example/?q={query}', /Use https/],
-    ['http://127.0.0.999/?q={query}', /Use https/],
+    ['http://127.0.0.2/?q={query}', /Use https/],
     ['http://localhost@geo.example/?q={query}', /host name/],
     ['ftp://geo.example/?q={query}', /starts with https/],
     ['https://{query}.geo.example/', /host name/],
