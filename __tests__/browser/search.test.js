@@ -31,14 +31,14 @@ const saveAddresses = async (page, addresses) => {
     await button(page, 'Back').click();
 };
 
-test('with no set-up, a suggestion sets the target, and the list loads only then', async () => {
+test('with no set-up, a suggestion sets the target, and the list loads only when search opens', async () => {
     const loaded = [];
     const page = await open({
         beforeLoad: blank => blank.on('request', request => loaded.push(request.url()))
     });
+    expect(loaded.filter(url => /cities/.test(url))).toEqual([]);
     await field(page).click();
     await expectVisible(page.getByText(/phone’s geocoder, usually run by Google/));
-    expect(loaded.filter(url => /cities/.test(url))).toEqual([]);
 
     await field(page).fill('par');
     await eventually(async () => expect(await rows(page).count()).toBe(8));
