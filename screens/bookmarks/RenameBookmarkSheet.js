@@ -19,7 +19,7 @@ const RenameBookmarkSheet = ({route: {params}}) => {
 
     return (
         <Sheet title="Rename bookmark">
-            <Field {...draft.fieldProps} selectTextOnFocus onSubmitEditing={save} />
+            <Field {...draft.fieldProps} onSubmitEditing={save} />
             <Button label="Save" onPress={save} />
         </Sheet>
     );
